@@ -1,0 +1,8 @@
+const MEBIBYTE = 1024 * 1024;
+
+export const MAX_FILE_SIZE_BYTES = 50 * MEBIBYTE;
+export const MAX_INFLATED_SIZE_BYTES = 100 * MEBIBYTE;
+
+export const MAX_ROUTE_NAME_LENGTH = 100;
+export const MAX_WAYPOINT_NAME_LENGTH = 80;
+export const MAX_DESCRIPTION_LENGTH = 500;

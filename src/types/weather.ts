@@ -1,0 +1,14 @@
+export type WeatherSymbol =
+  'clear' | 'partly_cloudy' | 'cloudy' | 'fog' | 'drizzle' | 'rain' | 'snow' | 'thunder';
+
+/** The forecast for one hour at one coordinate. */
+export interface ForecastHour {
+  forecastTime: string;
+  tempC: number;
+  windMs: number;
+  /** The direction that the wind comes from, clockwise from north. */
+  windDirectionDeg: number | null;
+  precipMm: number | null;
+  symbol: WeatherSymbol;
+  isDay: boolean;
+}
