@@ -23,6 +23,7 @@ module.exports = {
     // The CommonJS build evaluates every react-native export, including native-only modules.
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
   },
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
   // The first test of a run transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
