@@ -1,0 +1,46 @@
+import { MapLibreMap, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import arrow from '../../../src/assets/map/arrow@2x.png';
+import hut from '../../../src/assets/map/hut@2x.png';
+import peak from '../../../src/assets/map/peak@2x.png';
+import { buildMapStyle, type MapImageId } from '../../../src/map/mapStyles';
+import type { MapCamera } from '../../../src/map/MapViewProps';
+import { MAX_ZOOM, MIN_ZOOM } from '../../../src/map/mercator';
+import type { MapStyleId, UnitSystem } from '../../../src/types/settings';
+
+const IMAGE_URLS: Record<MapImageId, string> = { arrow, hut, peak };
+
+setWorkerUrl(workerUrl);
+
+/** Creates a north-up map. The container has data-idle="true" while nothing is left to draw. */
+export function createPreviewMap(
+  container: HTMLElement,
+  styleId: MapStyleId,
+  units: UnitSystem,
+  camera: MapCamera,
+): MapLibreMap {
+  const map = new MapLibreMap({
+    container,
+    // maplibre-gl depends on a newer version of the style specification's types.
+    style: buildMapStyle(styleId, units) as StyleSpecification,
+    ...camera,
+    minZoom: MIN_ZOOM,
+    maxZoom: MAX_ZOOM,
+    attributionControl: false,
+    dragRotate: false,
+    touchPitch: false,
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  map.on('render', () => (container.dataset.idle = 'false'));
+  map.on('dataloading', () => (container.dataset.idle = 'false'));
+  map.on('idle', () => (container.dataset.idle = 'true'));
+  map.setMissingStyleImageResolver(async imageId => {
+    const image = await map.loadImage(IMAGE_URLS[imageId as MapImageId]);
+    if (container.contains(map.getCanvas()) && !map.hasImage(imageId)) {
+      map.addImage(imageId, image.data, { pixelRatio: 2 });
+    }
+  });
+  return map;
+}
