@@ -15,6 +15,7 @@ const CATEGORY_BY_REASON = {
   onlyNetworkLinks: 'noRouteData',
   fileTooLarge: 'tooLarge',
   archiveTooLarge: 'tooLarge',
+  tooManyElements: 'tooLarge',
   storageFailure: 'notSaved',
 } as const;
 

@@ -1,0 +1,98 @@
+import {
+  MAX_DESCRIPTION_LENGTH,
+  MAX_ROUTE_NAME_LENGTH,
+  MAX_WAYPOINT_NAME_LENGTH,
+} from '../constants/limits';
+import { isRepeatOfTracks } from '../geometry/isRepeatOfTracks';
+import type { ParsedRoute } from '../types/parsedRoute';
+import type { SegmentDraft, WaypointDraft } from '../types/route';
+import { forEachChunk, yieldIfDue } from '../utils/scheduler';
+import { truncateText } from '../utils/truncateText';
+import { removeRouteExtension } from './fileNames';
+import { ImportError } from './ImportError';
+import { clearFalseZeros } from './points/clearFalseZeros';
+import {
+  explainMissingGeometry,
+  hasGeometry,
+  type LineGroup,
+  type RouteDocument,
+} from './RouteDocument';
+
+/** Translated names for what a file leaves unnamed. */
+export interface FallbackNames {
+  route: string;
+  formatWaypointName(number: number): string;
+}
+
+type LimitText = (text: string, maxLength: number) => string;
+
+const WAYPOINT_CHUNK_SIZE = 100;
+
+/** Applies the rules that do not depend on the format: names, lengths, zeros and repeated lines. */
+export async function buildParsedRoute(
+  route: RouteDocument,
+  fileName: string | null,
+  fallbackNames: FallbackNames,
+): Promise<ParsedRoute> {
+  if (!hasGeometry(route)) {
+    throw new ImportError(explainMissingGeometry(route));
+  }
+  const { sourceFormat, activityHint, skippedPointCount, skippedShapeCount } = route;
+  const warnings = { skippedPointCount, skippedShapeCount, truncatedTextCount: 0 };
+  const limitText: LimitText = (text, maxLength) => {
+    if (text.length > maxLength) {
+      warnings.truncatedTextCount++;
+    }
+    return truncateText(text, maxLength).trimEnd();
+  };
+
+  const segments = await buildSegments(route.groups, limitText);
+  const waypoints = await buildWaypoints(route.waypoints, limitText, fallbackNames);
+  const firstTrack = segments.find(segment => segment.kind === 'track') ?? segments.at(0);
+  const name =
+    limitText(route.name, MAX_ROUTE_NAME_LENGTH) ||
+    firstTrack?.name ||
+    limitText(removeRouteExtension(fileName ?? ''), MAX_ROUTE_NAME_LENGTH) ||
+    fallbackNames.route;
+  return { name, sourceFormat, activityHint, segments, waypoints, warnings };
+}
+
+async function buildSegments(groups: LineGroup[], limitText: LimitText): Promise<SegmentDraft[]> {
+  const segments: SegmentDraft[] = [];
+  for (const [groupIndex, group] of groups.entries()) {
+    const name = limitText(group.name, MAX_ROUTE_NAME_LENGTH) || null;
+    for (const points of group.lines) {
+      await clearFalseZeros(points);
+      await yieldIfDue();
+      segments.push({ kind: group.kind, name, groupIndex, isIncludedInStats: true, points });
+    }
+  }
+  const tracks = segments.filter(segment => segment.kind === 'track');
+  for (const segment of segments.filter(({ kind }) => kind === 'route')) {
+    segment.isIncludedInStats = !isRepeatOfTracks(segment, tracks);
+    await yieldIfDue();
+  }
+  return segments;
+}
+
+async function buildWaypoints(
+  drafts: WaypointDraft[],
+  limitText: LimitText,
+  fallbackNames: FallbackNames,
+): Promise<WaypointDraft[]> {
+  const waypoints: WaypointDraft[] = [];
+  let unnamedCount = 0;
+  const appendWaypoints = (start: number, end: number): void => {
+    for (const draft of drafts.slice(start, end)) {
+      const name = limitText(draft.name, MAX_WAYPOINT_NAME_LENGTH);
+      waypoints.push({
+        ...draft,
+        name: name || fallbackNames.formatWaypointName(++unnamedCount),
+        description: limitText(draft.description, MAX_DESCRIPTION_LENGTH),
+        symbol: limitText(draft.symbol ?? '', MAX_WAYPOINT_NAME_LENGTH) || null,
+      });
+    }
+  };
+  await forEachChunk(drafts.length, appendWaypoints, WAYPOINT_CHUNK_SIZE);
+  return waypoints;
+}

@@ -1,0 +1,86 @@
+import type { PointColumns } from '../../types/geometry';
+import type { TaskOptions } from '../../types/task';
+import { parseTimestamp } from '../points/parseTimestamp';
+import type { PointCollector } from '../points/PointCollector';
+import type { PointRuns } from '../points/PointRuns';
+import { addLineGroup, createRouteDocument, type RouteDocument } from '../RouteDocument';
+import { yieldOrCancel } from '../taskSteps';
+import { readDescription } from '../xml/readDescription';
+import {
+  findChild,
+  findChildren,
+  findElements,
+  getChildText,
+  type XmlElement,
+} from '../xml/XmlElement';
+import { readGeometry } from './readGeometry';
+
+const SHAPE_NAMES = ['Polygon', 'LinearRing'];
+const GEOMETRY_NAMES = ['Point', 'LineString', 'Track', ...SHAPE_NAMES];
+
+export async function parseKml(
+  root: XmlElement,
+  runs: PointRuns,
+  task: TaskOptions,
+): Promise<RouteDocument> {
+  const [documentElement] = await findElements([root], ['Document']);
+  const route = createRouteDocument('kml', getChildText(documentElement, 'name'));
+  // A geometry outside any Placemark is read as if it were an unnamed Placemark.
+  const features = await findElements([root], ['Placemark', 'NetworkLink', ...GEOMETRY_NAMES]);
+  for (const [index, feature] of features.entries()) {
+    route.hasNetworkLinks ||= feature.name === 'NetworkLink';
+    route.hasAddresses ||= getChildText(feature, 'address') !== '';
+    await addPlacemark(route, feature, runs, task);
+    task.onProgress?.(index / features.length);
+    await yieldOrCancel(task);
+  }
+  return route;
+}
+
+async function addPlacemark(
+  route: RouteDocument,
+  placemark: XmlElement,
+  runs: PointRuns,
+  task: TaskOptions,
+): Promise<void> {
+  const lines: PointColumns[] = [];
+  for (const geometry of await findElements([placemark], GEOMETRY_NAMES)) {
+    if (SHAPE_NAMES.includes(geometry.name)) {
+      route.skippedShapeCount++;
+      continue;
+    }
+    const points = await readGeometry(geometry, runs, task);
+    route.skippedPointCount += points.skippedPointCount;
+    if (geometry.name === 'Point') {
+      addWaypoint(route, placemark, points);
+    } else {
+      lines.push(points.toColumns());
+    }
+    await yieldOrCancel(task);
+  }
+  const kind = getDataValue(placemark, 'kind') === 'route' ? 'route' : 'track';
+  addLineGroup(route, { kind, name: getChildText(placemark, 'name'), lines });
+}
+
+function addWaypoint(route: RouteDocument, placemark: XmlElement, points: PointCollector): void {
+  const position = points.toWaypointPosition();
+  if (!position) {
+    return;
+  }
+  const timeMs = parseTimestamp(getChildText(findChild(placemark, 'TimeStamp'), 'when'));
+  route.waypoints.push({
+    ...position,
+    // An altitude of 0 is how KML writes a point on the ground.
+    ele: position.ele === 0 ? null : position.ele,
+    time: Number.isNaN(timeMs) ? null : new Date(timeMs).toISOString(),
+    name: getChildText(placemark, 'name'),
+    description: readDescription(findChild(placemark, 'description')),
+    symbol: getDataValue(placemark, 'symbol'),
+  });
+}
+
+function getDataValue(placemark: XmlElement, name: string): string {
+  const entries = findChildren(findChild(placemark, 'ExtendedData'), 'Data');
+  const entry = entries.find(data => data.attributes?.name === name);
+  return getChildText(entry, 'value');
+}

@@ -1,0 +1,95 @@
+import type { PointColumns } from '../../types/geometry';
+import type { WaypointDraft } from '../../types/route';
+import { parseTimestamp } from './parseTimestamp';
+
+const INITIAL_CAPACITY = 4;
+
+/** Validates points that are given as text, and collects the valid ones in growing columns. */
+export class PointCollector {
+  pointCount = 0;
+  skippedPointCount = 0;
+  private capacity = INITIAL_CAPACITY;
+  private lat: Float64Array = new Float64Array(INITIAL_CAPACITY);
+  private lon: Float64Array = new Float64Array(INITIAL_CAPACITY);
+  private ele: Float64Array = new Float64Array(INITIAL_CAPACITY);
+  private time: Float64Array = new Float64Array(INITIAL_CAPACITY);
+
+  /** Appends a point, or counts it as skipped when a coordinate is missing or out of range. */
+  appendPoint(latText?: string, lonText?: string, eleText?: string, timeText?: string): void {
+    const lat = parseDecimal(latText);
+    const lon = parseDecimal(lonText);
+    if (!(lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180)) {
+      this.skippedPointCount++;
+      return;
+    }
+    const index = this.pointCount++;
+    if (index === this.capacity) {
+      this.growColumns(index * 2);
+    }
+    this.lat[index] = lat;
+    this.lon[index] = lon;
+    this.ele[index] = parseElevation(eleText);
+    this.time[index] = timeText ? parseTimestamp(timeText) : NaN;
+  }
+
+  appendAll(other: PointCollector): void {
+    const offset = this.pointCount;
+    this.pointCount += other.pointCount;
+    this.skippedPointCount += other.skippedPointCount;
+    if (this.pointCount > this.capacity) {
+      this.growColumns(Math.max(this.pointCount, offset * 2));
+    }
+    for (const key of ['lat', 'lon', 'ele', 'time'] as const) {
+      this[key].set(other[key].subarray(0, other.pointCount), offset);
+    }
+  }
+
+  clearElevations(): void {
+    this.ele.fill(NaN);
+  }
+
+  toColumns(): PointColumns {
+    return {
+      lat: this.lat.slice(0, this.pointCount),
+      lon: this.lon.slice(0, this.pointCount),
+      ele: this.ele.slice(0, this.pointCount),
+      time: this.time.slice(0, this.pointCount),
+    };
+  }
+
+  /** Returns the first point in the form that a waypoint has, or null without a valid point. */
+  toWaypointPosition(): Pick<WaypointDraft, 'lat' | 'lon' | 'ele' | 'time'> | null {
+    if (this.pointCount === 0) {
+      return null;
+    }
+    return {
+      lat: this.lat[0],
+      lon: this.lon[0],
+      ele: Number.isNaN(this.ele[0]) ? null : this.ele[0],
+      time: Number.isNaN(this.time[0]) ? null : new Date(this.time[0]).toISOString(),
+    };
+  }
+
+  private growColumns(capacity: number): void {
+    this.capacity = capacity;
+    for (const key of ['lat', 'lon', 'ele', 'time'] as const) {
+      const column = new Float64Array(capacity);
+      column.set(this[key]);
+      this[key] = column;
+    }
+  }
+}
+
+/** Accepts a decimal comma, and returns NaN for blank text, which Number reads as 0. */
+function parseDecimal(text: string | undefined): number {
+  if (!text) {
+    return NaN;
+  }
+  return +text || (text.trim() === '' ? NaN : +text.replace(',', '.'));
+}
+
+/** Devices and terrain models write ±9999 or -32768 for an unknown elevation. */
+function parseElevation(text: string | undefined): number {
+  const ele = parseDecimal(text);
+  return Number.isFinite(ele) && ele !== 9999 && ele !== -9999 && ele !== -32768 ? ele : NaN;
+}

@@ -1,0 +1,92 @@
+/** XML's white space, as a pattern. `\s` would also match bytes of multi-byte characters. */
+export const SPACE = '[ \\t\\r\\n]';
+
+const NAME = `[^ \\t\\r\\n<>/="'!?]+`;
+const ATTRIBUTE = `${SPACE}+${NAME}${SPACE}*=${SPACE}*(?:"[^<"]*"|'[^<']*')`;
+const TAG = new RegExp(`<(/?)(${NAME})(?:${ATTRIBUTE}){0,500}${SPACE}*(/?)>`, 'y');
+const INSTRUCTION = /<\?[^]{0,4096}?\?>/y;
+const DECLARATION = /<!(DOCTYPE|ELEMENT|ATTLIST|NOTATION|ENTITY)/y;
+const SECTIONS = [
+  { opening: '<!--', closing: '-->' },
+  { opening: '<![CDATA[', closing: ']]>' },
+];
+
+/** 'startTag' includes `<a/>`; 'other' is a comment, CDATA, an instruction or a declaration. */
+type TokenKind = 'startTag' | 'endTag' | 'entityDeclaration' | 'other' | 'invalid' | 'endOfText';
+
+/**
+ * Steps through the markup of a document and tracks the open elements. It finds the positions at
+ * which a document can be cut; validating and parsing the pieces is left to fast-xml-parser.
+ */
+export class XmlScanner {
+  /** Where the last token starts. */
+  tokenIndex = 0;
+  /** Where the last token ends and the search for the next one starts. */
+  position = 0;
+  /** The qualified name of the last tag. */
+  tagName = '';
+  /** The qualified names of the elements that are open at tokenIndex, outermost first. */
+  readonly ancestors: string[] = [];
+  private depthChange: 'open' | 'close' | null = null;
+
+  constructor(private readonly text: string) {}
+
+  readToken(): TokenKind {
+    if (this.depthChange === 'open') {
+      this.ancestors.push(this.tagName);
+    } else if (this.depthChange === 'close') {
+      this.ancestors.pop();
+    }
+    this.depthChange = null;
+    this.tokenIndex = this.text.indexOf('<', this.position);
+    if (this.tokenIndex === -1) {
+      this.tokenIndex = this.text.length;
+      return 'endOfText';
+    }
+    return this.readTag() ?? this.readOtherMarkup();
+  }
+
+  /** Skips from the last start tag to endIndex, the end of that element or of a later sibling. */
+  skipElements(endIndex: number): void {
+    this.position = endIndex;
+    this.depthChange = null;
+  }
+
+  private readTag(): TokenKind | null {
+    const match = this.matchToken(TAG);
+    if (!match) {
+      return null;
+    }
+    this.tagName = match[2];
+    if (match[1] === '/') {
+      this.depthChange = 'close';
+      return this.tagName === this.ancestors.at(-1) && match[3] === '' ? 'endTag' : 'invalid';
+    }
+    this.depthChange = match[3] === '/' ? null : 'open';
+    return 'startTag';
+  }
+
+  private readOtherMarkup(): TokenKind {
+    const { text, tokenIndex } = this;
+    const section = SECTIONS.find(({ opening }) => text.startsWith(opening, tokenIndex));
+    if (section) {
+      const closingIndex = text.indexOf(section.closing, tokenIndex + section.opening.length);
+      this.position = closingIndex + section.closing.length;
+      return closingIndex === -1 ? 'invalid' : 'other';
+    }
+    const declaration = this.ancestors.length === 0 && this.matchToken(DECLARATION);
+    if (declaration) {
+      return declaration[1] === 'ENTITY' ? 'entityDeclaration' : 'other';
+    }
+    return this.matchToken(INSTRUCTION) ? 'other' : 'invalid';
+  }
+
+  private matchToken(pattern: RegExp): RegExpExecArray | null {
+    pattern.lastIndex = this.tokenIndex;
+    const match = pattern.exec(this.text);
+    if (match) {
+      this.position = pattern.lastIndex;
+    }
+    return match;
+  }
+}

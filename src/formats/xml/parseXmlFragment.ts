@@ -1,0 +1,50 @@
+import { XMLParser } from 'fast-xml-parser';
+import { ImportError } from '../ImportError';
+import { isElement, type XmlElement, type XmlNode } from './XmlElement';
+
+const TEXT_KEY = '#text';
+const ATTRIBUTES_KEY = ':@';
+
+/** With preserveOrder, a node is `{ '#text': text }` or `{ [name]: children, ':@': attributes }`. */
+type OrderedNode = Record<string, unknown> & {
+  [TEXT_KEY]?: string;
+  [ATTRIBUTES_KEY]?: Record<string, string>;
+};
+
+const parser = new XMLParser({
+  preserveOrder: true,
+  removeNSPrefix: true,
+  ignoreAttributes: false,
+  attributeNamePrefix: '',
+  ignorePiTags: true,
+  parseTagValue: false,
+  trimValues: false,
+  htmlEntities: true,
+  // No callback needs the path, which would be built as a string for every node.
+  jPath: false,
+});
+
+/** Validates and parses a complete document in one synchronous call. */
+export function parseXmlFragment(xml: string): XmlElement {
+  let nodes: OrderedNode[];
+  try {
+    nodes = parser.parse(xml, true);
+  } catch (error) {
+    throw new ImportError('malformedXml', error);
+  }
+  const roots = nodes.map(convertNode).filter(isElement);
+  if (roots.length !== 1) {
+    throw new ImportError('malformedXml');
+  }
+  return roots[0];
+}
+
+function convertNode(node: OrderedNode): XmlNode {
+  const text = node[TEXT_KEY];
+  if (text !== undefined) {
+    return text;
+  }
+  const name = Object.keys(node)[0];
+  const children = (node[name] as OrderedNode[]).map(convertNode);
+  return { name, attributes: node[ATTRIBUTES_KEY], children };
+}
