@@ -1,0 +1,36 @@
+import { open, type NitroSQLiteConnection, type Transaction } from 'react-native-nitro-sqlite';
+import type { Database, SqlValue } from '../Database';
+import { DATA_DIRECTORY_NAME } from './nativeFileSystem';
+
+const DATABASE_FILE_NAME = 'crestline.sqlite';
+
+async function executeStatement<Row>(
+  target: NitroSQLiteConnection | Transaction,
+  sql: string,
+  parameters?: SqlValue[],
+): Promise<Row[]> {
+  const { rows } = await target.executeAsync(sql, parameters);
+  return rows._array as Row[];
+}
+
+export function createNativeDatabase(): Database {
+  let connection: NitroSQLiteConnection | null = null;
+
+  function getConnection(): NitroSQLiteConnection {
+    if (connection === null) {
+      throw new Error(`Database "${DATABASE_FILE_NAME}" was used before open()`);
+    }
+    return connection;
+  }
+
+  return {
+    async open() {
+      connection ??= open({ name: DATABASE_FILE_NAME, location: DATA_DIRECTORY_NAME });
+    },
+    execute: async (sql, parameters) => executeStatement(getConnection(), sql, parameters),
+    transaction: async work =>
+      getConnection().transaction(transaction =>
+        work({ execute: (sql, parameters) => executeStatement(transaction, sql, parameters) }),
+      ),
+  };
+}
