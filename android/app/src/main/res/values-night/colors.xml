@@ -1,0 +1,3 @@
+<resources>
+    <color name="app_bar">#0F172A</color>
+</resources>
