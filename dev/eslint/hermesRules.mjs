@@ -1,23 +1,45 @@
-const message = 'Hermes does not provide this API, although Node and Chromium do.';
+const message = 'Hermes does not provide this API, although Node or Chromium does.';
 
-/** Bans the APIs that pass in Jest and in the preview but throw on a phone. */
-export const hermesRules = {
-  'no-restricted-globals': [
-    'error',
-    ...['TextDecoder', 'Buffer', 'window', 'document', 'localStorage'].map(name => ({
-      name,
-      message,
-    })),
+const MISSING_GLOBALS = [
+  'Buffer',
+  'DOMParser',
+  'TextDecoder',
+  'document',
+  'localStorage',
+  'structuredClone',
+  'window',
+];
+const MISSING_METHODS = ['toBase64', 'toSorted'];
+const MISSING_STATIC_MEMBERS = {
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
   ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Uint8Array: ['fromBase64'],
+};
+
+/** Bans the APIs that pass in Jest or in the preview but fail on a phone. */
+export const hermesRules = {
+  'no-restricted-globals': ['error', ...MISSING_GLOBALS.map(name => ({ name, message }))],
   'no-restricted-properties': [
     'error',
-    { property: 'toSorted', message },
-    { object: 'Object', property: 'groupBy', message },
-    { object: 'Uint8Array', property: 'fromBase64', message },
-    ...['PluralRules', 'RelativeTimeFormat', 'ListFormat', 'Locale', 'Segmenter'].map(property => ({
-      object: 'Intl',
-      property,
-      message,
-    })),
+    ...MISSING_METHODS.map(property => ({ property, message })),
+    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+      properties.map(property => ({ object, property, message })),
+    ),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'Property[key.name="style"][value.value="unit"]',
+      message: 'Hermes on iOS converts the value when style is "unit". Append the unit as text.',
+    },
   ],
 };
