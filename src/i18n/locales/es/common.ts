@@ -1,0 +1,30 @@
+import type { Translation } from '../en';
+
+export const common: Translation['common'] = {
+  appName: 'Crestline',
+  apply: 'Aplicar',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  clearSearch: 'Borrar búsqueda',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  edit: 'Editar',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  undo: 'Deshacer',
+  loading: 'Cargando',
+  saving: 'Guardando…',
+  decrease: 'Reducir {{label}}',
+  increase: 'Aumentar {{label}}',
+  nameRequired: 'El nombre es obligatorio',
+  untitledRoute: 'Ruta sin nombre',
+  numberedWaypoint: 'Punto {{number}}',
+  undone: 'Cambio deshecho',
+  writeFailed: 'No se pudo guardar. No se cambió nada. Libera espacio y vuelve a intentarlo.',
+  storageErrorTitle: 'No se pudo abrir tu biblioteca',
+  storageErrorMessage:
+    'No se ha borrado nada. Comprueba que el teléfono tiene espacio libre y que Crestline está actualizada.',
+  renderErrorTitle: 'Algo salió mal',
+  renderErrorMessage: 'Crestline no pudo mostrar esta pantalla. Tus rutas están a salvo.',
+  backToLibrary: 'Volver a la biblioteca',
+};

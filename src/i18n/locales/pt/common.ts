@@ -1,0 +1,30 @@
+import type { Translation } from '../en';
+
+export const common: Translation['common'] = {
+  appName: 'Crestline',
+  apply: 'Aplicar',
+  back: 'Voltar',
+  cancel: 'Cancelar',
+  clearSearch: 'Limpar busca',
+  close: 'Fechar',
+  delete: 'Excluir',
+  edit: 'Editar',
+  retry: 'Tentar de novo',
+  save: 'Salvar',
+  undo: 'Desfazer',
+  loading: 'Carregando',
+  saving: 'Salvando…',
+  decrease: 'Diminuir {{label}}',
+  increase: 'Aumentar {{label}}',
+  nameRequired: 'O nome é obrigatório',
+  untitledRoute: 'Rota sem nome',
+  numberedWaypoint: 'Ponto {{number}}',
+  undone: 'Alteração desfeita',
+  writeFailed: 'Não foi possível salvar. Nada foi alterado. Libere espaço e tente de novo.',
+  storageErrorTitle: 'Não foi possível abrir sua biblioteca',
+  storageErrorMessage:
+    'Nada foi excluído. Verifique se o celular tem espaço livre e se o Crestline está atualizado.',
+  renderErrorTitle: 'Algo deu errado',
+  renderErrorMessage: 'O Crestline não conseguiu mostrar esta tela. Suas rotas estão seguras.',
+  backToLibrary: 'Voltar à biblioteca',
+};
