@@ -1,0 +1,24 @@
+import type { FileSystem } from '../../platform/FileSystem';
+import type { TaskOptions } from '../../types/task';
+import { throwIfAborted } from '../../utils/CancellationError';
+import { yieldIfDue } from '../../utils/scheduler';
+
+const RANGE_SIZE_BYTES = 768 * 1024;
+
+/** Returns the file's content as a binary string, with one character for each byte. */
+export async function readBinaryFile(
+  fileSystem: FileSystem,
+  path: string,
+  { onProgress, signal }: TaskOptions = {},
+): Promise<string> {
+  const sizeBytes = await fileSystem.getSizeBytes(path);
+  const ranges: string[] = [];
+  for (let position = 0; position < sizeBytes; position += RANGE_SIZE_BYTES) {
+    const length = Math.min(RANGE_SIZE_BYTES, sizeBytes - position);
+    ranges.push(atob(await fileSystem.readBase64(path, position, length)));
+    onProgress?.((position + length) / sizeBytes);
+    await yieldIfDue();
+    throwIfAborted(signal);
+  }
+  return ranges.join('');
+}
