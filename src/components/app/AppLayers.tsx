@@ -1,0 +1,32 @@
+import { PortalProvider } from '@gorhom/portal';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsWritingRoute } from '../../hooks/queries/useRouteWrite';
+import { useModalStore } from '../../stores/modalStore';
+import { Snackbar } from './Snackbar';
+import { WriteIndicator } from './WriteIndicator';
+
+interface AppLayersProps {
+  children: ReactNode;
+}
+
+/** Stacks, from the bottom: the screens, sheets and dialogs, the snackbar, the write indicator. */
+export function AppLayers({ children }: AppLayersProps): ReactElement {
+  const hasModal = useModalStore(state => state.modalIds.length > 0);
+  const isWriting = useIsWritingRoute();
+  return (
+    <>
+      <PortalProvider>
+        <View aria-hidden={hasModal} collapsable={false} style={styles.screens}>
+          {children}
+        </View>
+      </PortalProvider>
+      <Snackbar />
+      {isWriting && <WriteIndicator />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

@@ -1,0 +1,105 @@
+import { useEffect, type ReactElement } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useModalStore } from '../../stores/modalStore';
+import { hideSnackbar, useSnackbarStore } from '../../stores/snackbarStore';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import {
+  FLOATING_SHADOW,
+  MAX_CONTENT_WIDTH,
+  MIN_TOUCH_SIZE,
+  MOTION_DURATION_MS,
+  RADII,
+} from '../../theme/metrics';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+const SHORT_DURATION_MS = 5_000;
+const LONG_DURATION_MS = 10_000;
+
+/** Shows the current message at the bottom, or at the top while a sheet or dialog is open. */
+export function Snackbar(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { message, bottomOffset } = useSnackbarStore();
+  const hasModal = useModalStore(state => state.modalIds.length > 0);
+  useAnnouncement(message?.text);
+
+  useEffect(() => {
+    if (!message) {
+      return;
+    }
+    const durationMs = message.action || message.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
+    const timeout = setTimeout(hideSnackbar, durationMs);
+    return () => clearTimeout(timeout);
+  }, [message]);
+
+  function handleActionPress(): void {
+    hideSnackbar();
+    message?.action?.onPress();
+  }
+
+  const position = hasModal
+    ? { top: insets.top }
+    : { bottom: Math.max(bottomOffset, insets.bottom) };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <View style={styles.visibleArea}>
+        {message && (
+          <Animated.View
+            entering={FadeIn.duration(MOTION_DURATION_MS)}
+            style={[styles.slot, position]}
+          >
+            <View style={styles.bar}>
+              {message.isError && <Icon name="alert-circle" size={20} color="onInverseSurface" />}
+              <Text role="alert" color="onInverseSurface" style={styles.text}>
+                {message.text}
+              </Text>
+              {message.action && (
+                <Touchable onPress={handleActionPress} style={styles.action}>
+                  <Text variant="bodyStrong" color="inverseAccent">
+                    {message.action.label}
+                  </Text>
+                </Touchable>
+              )}
+            </View>
+          </Animated.View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  visibleArea: { flex: 1, pointerEvents: 'box-none' },
+  slot: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    alignItems: 'center',
+    padding: 12,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    borderRadius: RADII.button,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  text: { flex: 1, paddingVertical: 12 },
+  action: {
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

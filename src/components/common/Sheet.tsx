@@ -1,0 +1,132 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII } from '../../theme/metrics';
+import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
+import { SheetHandle } from './SheetHandle';
+import { Text } from './Text';
+
+const ENTRY_OFFSET = 160;
+const DISMISS_OFFSET = 80;
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  /** Stays visible below the scrolling children and above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen's height and leaves scrolling to the children, for a virtualized list. */
+  isFullHeight?: boolean;
+  children: ReactNode;
+}
+
+/** A modal bottom sheet, open while it is mounted. ModalLayer states the rules for its children. */
+export function Sheet(props: SheetProps): ReactElement {
+  useAnnouncement(props.title);
+  return (
+    <ModalLayer onDismiss={props.onClose}>
+      <SheetPanel {...props} />
+    </ModalLayer>
+  );
+}
+
+function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const offsetY = useSharedValue(ENTRY_OFFSET);
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
+  useEffect(() => offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offsetY]);
+
+  const dismissGesture = usePanGesture({
+    activeOffsetY: 8,
+    onUpdate: event => {
+      offsetY.set(Math.max(event.translationY, 0));
+    },
+    onDeactivate: event => {
+      offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+      if (event.translationY > DISMISS_OFFSET) {
+        scheduleOnRN(onClose);
+      }
+    },
+  });
+
+  return (
+    <View style={[styles.container, { paddingTop: insets.top + 12 }]}>
+      <Animated.View
+        role="dialog"
+        aria-label={title}
+        style={[
+          styles.panel,
+          isFullHeight && styles.fill,
+          { paddingBottom: insets.bottom },
+          offsetStyle,
+        ]}
+      >
+        <GestureDetector gesture={dismissGesture}>
+          <View collapsable={false}>
+            <SheetHandle />
+            <View style={styles.header}>
+              <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                variant="round"
+                color="onSurfaceVariant"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+        </GestureDetector>
+        {isFullHeight ? (
+          children
+        ) : (
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Animated.View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    paddingLeft: 16,
+    paddingRight: 12,
+    paddingVertical: 8,
+  },
+  content: { gap: 16, paddingHorizontal: 16, paddingBottom: 16 },
+  footer: { gap: 4, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 },
+}));

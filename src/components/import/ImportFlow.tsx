@@ -1,0 +1,3 @@
+export function ImportFlow(): null {
+  return null;
+}

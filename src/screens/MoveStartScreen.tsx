@@ -1,0 +1,3 @@
+export function MoveStartScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function TrimScreen(): null {
+  return null;
+}

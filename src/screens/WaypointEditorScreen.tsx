@@ -1,0 +1,3 @@
+export function WaypointEditorScreen(): null {
+  return null;
+}
