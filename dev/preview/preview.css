@@ -1,0 +1,59 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('@expo-google-fonts/inter/500Medium/Inter_500Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf');
+}
+@font-face {
+  font-family: Ionicons;
+  src: url('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: clip;
+}
+
+body {
+  display: flex;
+  align-items: center;
+  justify-content: center;
+  background: #8b95a5;
+  user-select: none;
+}
+
+#root {
+  display: flex;
+  width: 100%;
+}
+
+iframe {
+  width: 390px;
+  height: min(844px, 100% - 32px);
+  border: 0;
+  border-radius: 28px;
+  box-shadow: 0 12px 48px rgb(0 0 0 / 35%);
+}
+
+/* A phone draws no focus ring around a text input. */
+input,
+textarea {
+  outline: none;
+}
