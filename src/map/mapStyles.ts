@@ -62,6 +62,11 @@ export function listMapCredits(styleId: MapStyleId): MapCredit[] {
   return Array.from(links, ([, url, name]) => ({ name, url }));
 }
 
+/** Returns the source without which the style shows no usable map. */
+export function getPrimarySourceId(styleId: MapStyleId): string {
+  return styleId === 'imagery' ? 'imagery' : 'openmaptiles';
+}
+
 /** TypeScript widens the literals of a JSON module, so a test validates the files instead. */
 function getStyleFile(styleId: MapStyleId): StyleSpecification {
   return STYLE_FILES[styleId] as StyleSpecification;

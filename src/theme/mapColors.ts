@@ -33,4 +33,57 @@ export const MARKER_COLORS = {
 };
 
 /** From the lowest elevation to the highest. */
-export const ELEVATION_RAMP = ['#3730A3', '#7C3AED', '#EC4899', '#FBBF24'];
+export const ELEVATION_RAMP = {
+  colors: ['#3730A3', '#7C3AED', '#EC4899', '#FBBF24'],
+  locations: [0, 1 / 3, 2 / 3, 1],
+};
+
+export interface StylePictureColors {
+  ground: string;
+  wood: string;
+  summit: string;
+  water: string;
+  majorRoad: string;
+  minorRoad: string;
+  detail: string;
+}
+
+/** For the pictures in the style chooser. */
+export const STYLE_PICTURE_COLORS: Record<MapStyleId, StylePictureColors> = {
+  streets: {
+    ground: '#E9E8E7',
+    wood: '#CFE5C8',
+    summit: '#CFE5C8',
+    water: '#AAD3F2',
+    majorRoad: '#FACB8B',
+    minorRoad: '#FFFFFF',
+    detail: '#D3D0CD',
+  },
+  topo: {
+    ground: '#DCE9C3',
+    wood: '#C3DCB0',
+    summit: '#ECE9E4',
+    water: '#A5CFEE',
+    majorRoad: '#FFFFFF',
+    minorRoad: '#9A7B5C',
+    detail: 'rgba(150, 118, 79, 0.55)',
+  },
+  imagery: {
+    ground: '#5F7345',
+    wood: '#2C452B',
+    summit: '#8E8B7D',
+    water: '#2A5560',
+    majorRoad: '#BDB79E',
+    minorRoad: '#A19A6B',
+    detail: '#7B8A52',
+  },
+  darkgray: {
+    ground: '#2C313A',
+    wood: '#232A2E',
+    summit: '#323842',
+    water: '#172536',
+    majorRoad: '#667080',
+    minorRoad: '#454C58',
+    detail: '#3A404B',
+  },
+};

@@ -1,9 +1,9 @@
 import { MapLibreMap, setWorkerUrl, type StyleSpecification } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
-import arrow from '../../../src/assets/map/arrow@2x.png';
-import hut from '../../../src/assets/map/hut@2x.png';
-import peak from '../../../src/assets/map/peak@2x.png';
+import arrow from '../../../src/assets/map/arrow@2x.png?url';
+import hut from '../../../src/assets/map/hut@2x.png?url';
+import peak from '../../../src/assets/map/peak@2x.png?url';
 import { buildMapStyle, type MapImageId } from '../../../src/map/mapStyles';
 import type { MapCamera } from '../../../src/map/MapViewProps';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../src/map/mercator';

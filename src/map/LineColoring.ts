@@ -1,0 +1,1 @@
+export type LineColoring = 'plain' | 'elevation' | 'slope';
