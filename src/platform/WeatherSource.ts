@@ -2,8 +2,11 @@ import type { Coordinate } from '../types/geometry';
 import type { ForecastHour } from '../types/weather';
 
 export interface WeatherSource {
-  /** Returns the hourly series in time order. Rejects with WeatherTimeoutError on a timeout. */
-  fetchForecast(coordinate: Coordinate): Promise<ForecastHour[]>;
+  /**
+   * Returns the hourly series in time order, never empty. Rejects with WeatherTimeoutError on a
+   * timeout. Aborting `signal` ends the request.
+   */
+  fetchForecast(coordinate: Coordinate, signal: AbortSignal): Promise<ForecastHour[]>;
 }
 
 export class WeatherTimeoutError extends Error {
