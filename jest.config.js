@@ -10,6 +10,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'd3-',
   'internmap',
   'p-limit',
+  'tinyqueue',
   'uuid',
   'yocto-queue',
 ];
