@@ -74,7 +74,11 @@ export function isLoop(path: RoutePath): boolean {
   return gapM <= MAX_LOOP_GAP_M && path.distanceM > 2 * gapM;
 }
 
-function locateDistance(path: RoutePath, distanceM: number, range: IndexRange): EdgePosition {
+export function locateDistance(
+  path: RoutePath,
+  distanceM: number,
+  range: IndexRange,
+): EdgePosition {
   const index = findPointIndex(path, distanceM, range);
   const nextIndex = Math.min(index + 1, range.endIndex);
   const edgeLengthM = path.cumDist[nextIndex] - path.cumDist[index];

@@ -3,7 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Coordinate } from '../types/geometry';
+import type { Waypoint } from '../types/route';
 import type { MapStyleId } from '../types/settings';
 
 /** An editor shows the route on the map style that Route Map had when it opened. */
@@ -18,8 +18,8 @@ export type ScreenParams = {
   Trim: EditorParams;
   Split: EditorParams;
   MoveStart: EditorParams;
-  /** Edits the waypoint with waypointId, or adds one at coordinate. */
-  WaypointEditor: EditorParams & ({ waypointId: string } | { coordinate: Coordinate });
+  /** Edits the waypoint, or adds it when the route has none with its id. */
+  WaypointEditor: EditorParams & { waypoint: Waypoint };
   Settings: undefined;
 };
 

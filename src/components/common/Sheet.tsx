@@ -18,6 +18,8 @@ const DISMISS_OFFSET = 80;
 
 interface SheetProps {
   title: string;
+  /** Shown before the title. */
+  leading?: ReactNode;
   onClose: () => void;
   /** Stays visible below the scrolling children and above the keyboard. */
   footer?: ReactNode;
@@ -36,7 +38,14 @@ export function Sheet(props: SheetProps): ReactElement {
   );
 }
 
-function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetProps): ReactElement {
+function SheetPanel({
+  title,
+  leading,
+  onClose,
+  footer,
+  isFullHeight,
+  children,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -73,7 +82,8 @@ function SheetPanel({ title, onClose, footer, isFullHeight, children }: SheetPro
           <View collapsable={false}>
             <SheetHandle />
             <View style={styles.header}>
-              <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+              {leading}
+              <Text role="heading" variant="title" numberOfLines={4} style={styles.fill}>
                 {title}
               </Text>
               <IconButton

@@ -7,7 +7,7 @@ import type { RouteDetail } from '../../types/route';
 import { getRouteDetailQueryKey } from './useRouteDetailQuery';
 import { useRouteWrite } from './useRouteWrite';
 
-type ApplyEdit = (
+export type ApplyEdit = (
   buildChanges: () => RouteChanges | Promise<RouteChanges>,
   confirmationText: string,
 ) => Promise<boolean>;

@@ -25,4 +25,8 @@ export const common = {
   renderErrorTitle: 'Something went wrong',
   renderErrorMessage: 'Crestline could not show this screen. Your routes are safe.',
   backToLibrary: 'Back to Library',
+  discardTitle: 'Discard changes?',
+  discardMessage: 'What you changed here has not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
 };

@@ -1,1 +1,22 @@
-export const waypoint = {};
+export const waypoint = {
+  addTitle: 'Add waypoint',
+  editTitle: 'Edit waypoint',
+  coordinates: 'Coordinates',
+  elevation: 'Elevation',
+  name: 'Name',
+  namePlaceholder: 'Waypoint name',
+  description: 'Description',
+  descriptionPlaceholder: 'Optional',
+  symbol: 'Symbol',
+  latitude: 'Latitude',
+  longitude: 'Longitude',
+  latitudeError: 'Enter a number from −90 to 90',
+  longitudeError: 'Enter a number from −180 to 180',
+  dragHint: 'Drag the pin to move it',
+  pin: 'Waypoint position',
+  added: 'Waypoint added',
+  saved: 'Waypoint saved',
+  deleted: 'Waypoint deleted',
+  deleteTitle: 'Delete this waypoint?',
+  deleteMessage: '“{{name}}” will be removed from this route.',
+};

@@ -27,4 +27,8 @@ export const common: Translation['common'] = {
   renderErrorTitle: 'Algo salió mal',
   renderErrorMessage: 'Crestline no pudo mostrar esta pantalla. Tus rutas están a salvo.',
   backToLibrary: 'Volver a la biblioteca',
+  discardTitle: '¿Descartar los cambios?',
+  discardMessage: 'Lo que has cambiado aquí no se ha guardado.',
+  discard: 'Descartar',
+  keepEditing: 'Seguir editando',
 };

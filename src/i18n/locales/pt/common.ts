@@ -27,4 +27,8 @@ export const common: Translation['common'] = {
   renderErrorTitle: 'Algo deu errado',
   renderErrorMessage: 'O Crestline não conseguiu mostrar esta tela. Suas rotas estão seguras.',
   backToLibrary: 'Voltar à biblioteca',
+  discardTitle: 'Descartar as alterações?',
+  discardMessage: 'O que você alterou aqui não foi salvo.',
+  discard: 'Descartar',
+  keepEditing: 'Continuar',
 };

@@ -1,0 +1,173 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import {
+  GestureDetector,
+  useCompetingGestures,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
+import type { SharedValue } from 'react-native-reanimated';
+import { useFormatter } from '../../context/SettingsContext';
+import { samplePath, type PathSample } from '../../geometry/samplePath';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import type { Formatter } from '../../i18n/createFormatter';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { RADII } from '../../theme/metrics';
+import type { Coordinate, RoutePath } from '../../types/geometry';
+import { clamp } from '../../utils/math';
+import { Text } from '../common/Text';
+import type { Plot } from './createPlot';
+
+const ACCESSIBILITY_STEP_COUNT = 20;
+const DOT_SIZE = 14;
+
+interface ProfileCursorProps {
+  path: RoutePath;
+  plot: Plot;
+  /** Receives the position of the dot on the map. */
+  mapCursor: SharedValue<Coordinate | null>;
+}
+
+/** The draggable readout over a plot. It holds its own state, so a drag renders nothing else. */
+export function ProfileCursor({ path, plot, mapCursor }: ProfileCursorProps): ReactElement {
+  const styles = useStyles();
+  const formatter = useFormatter();
+  const { t } = useTranslation();
+  const [sample, setSample] = useState<PathSample | null>(null);
+  const [readoutSize, handleReadoutLayout] = useLayoutSize({ width: 180, height: 0 });
+  useEffect(() => () => mapCursor.set(null), [mapCursor]);
+
+  function moveCursor(distanceM: number): void {
+    const nextSample = samplePath(path, clamp(distanceM, 0, path.distanceM));
+    mapCursor.set(nextSample.coordinate);
+    setSample(nextSample);
+  }
+
+  function handleTouch({ x }: { x: number }): void {
+    moveCursor(plot.distanceScale.invert(x));
+  }
+
+  function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
+    const direction = nativeEvent.actionName === 'increment' ? 1 : -1;
+    moveCursor((sample?.distanceM ?? 0) + (direction * path.distanceM) / ACCESSIBILITY_STEP_COUNT);
+  }
+
+  // A vertical drag fails this gesture and moves the sheet instead.
+  const gesture = useCompetingGestures(
+    usePanGesture({
+      testID: 'profile-drag',
+      runOnJS: true,
+      activeOffsetX: [-4, 4],
+      failOffsetY: [-12, 12],
+      onUpdate: handleTouch,
+    }),
+    useTapGesture({ runOnJS: true, onActivate: handleTouch }),
+  );
+
+  const readout = sample ? formatSample(sample, formatter) : t('route.profile.hint');
+  const x = plot.distanceScale(sample?.distanceM ?? 0);
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={t('route.profile.label')}
+        aria-valuetext={readout}
+        accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+        onAccessibilityAction={handleAccessibilityAction}
+        style={StyleSheet.absoluteFill}
+      >
+        {sample ? (
+          <>
+            <View style={[styles.line, { left: x }]} />
+            {sample.smoothedElevationM !== null && (
+              <View
+                style={[
+                  styles.dot,
+                  { left: x, top: plot.elevationScale(sample.smoothedElevationM) },
+                ]}
+              />
+            )}
+            <View
+              onLayout={handleReadoutLayout}
+              style={[
+                styles.readout,
+                {
+                  transform: [
+                    {
+                      translateX: clamp(
+                        x - readoutSize.width / 2,
+                        0,
+                        plot.width - readoutSize.width,
+                      ),
+                    },
+                  ],
+                },
+              ]}
+            >
+              <Text variant="footnoteStrong" color="onInverseSurface" isTabular>
+                {readout}
+              </Text>
+            </View>
+          </>
+        ) : (
+          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.hint}>
+            {readout}
+          </Text>
+        )}
+      </View>
+    </GestureDetector>
+  );
+}
+
+function formatSample(
+  { distanceM, elevationM, gradePercent }: PathSample,
+  formatter: Formatter,
+): string {
+  const parts = [formatter.formatDistance(distanceM), formatter.formatElevation(elevationM)];
+  if (gradePercent !== null) {
+    parts.push(formatter.formatGrade(gradePercent));
+  }
+  return parts.join(' · ');
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  hint: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    bottom: '100%',
+    marginBottom: 12,
+    textAlign: 'center',
+  },
+  line: {
+    position: 'absolute',
+    top: -12,
+    bottom: 0,
+    width: 1.5,
+    marginLeft: -0.75,
+    backgroundColor: colors.inverseSurface,
+  },
+  dot: {
+    position: 'absolute',
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    margin: -DOT_SIZE / 2,
+    borderRadius: RADII.pill,
+    borderWidth: 2,
+    borderColor: colors.onAccent,
+    backgroundColor: colors.accent,
+  },
+  readout: {
+    position: 'absolute',
+    left: 0,
+    bottom: '100%',
+    maxWidth: '100%',
+    marginBottom: 8,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: 8,
+    backgroundColor: colors.inverseSurface,
+  },
+}));

@@ -1,0 +1,134 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAdapters } from '../../context/AdaptersContext';
+import { useSettings } from '../../context/SettingsContext';
+import { useMapSelection } from '../../hooks/route/useMapSelection';
+import { useRouteSheet } from '../../hooks/route/useRouteSheet';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useSnackbarOffset } from '../../hooks/useSnackbarOffset';
+import type { LineColoring } from '../../map/LineColoring';
+import { useStackNavigation } from '../../navigation/screenParams';
+import { createBlankWaypoint } from '../../services/waypointEdits';
+import type { Coordinate } from '../../types/geometry';
+import type { RouteDetail, Waypoint } from '../../types/route';
+import { MapStyleSheet } from '../map/MapStyleSheet';
+import { RouteMap } from '../map/RouteMap';
+import { ElevationProfile } from '../profile/ElevationProfile';
+import { WaypointSheet } from '../waypoint/WaypointSheet';
+import { OverlayToolbar } from './OverlayToolbar';
+import { RouteAppBar } from './RouteAppBar';
+import { RouteBottomSheet } from './RouteBottomSheet';
+import { RouteSidePanel } from './RouteSidePanel';
+import { StatsCard } from './StatsCard';
+import { WaypointsOnlySummary } from './WaypointsOnlySummary';
+
+interface RouteOverviewProps {
+  detail: RouteDetail;
+}
+
+/** The content of Route Map: the map, its toolbar and the route sheet. */
+export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
+  const { route } = detail;
+  const { t } = useTranslation();
+  const { haptics } = useAdapters();
+  const navigation = useStackNavigation();
+  const insets = useSafeAreaInsets();
+  const sheet = useRouteSheet();
+  const mapCursor = useSharedValue<Coordinate | null>(null);
+  const { selection, clearSelection } = useMapSelection(detail);
+  const [styleId, setStyleId] = useState(useSettings().defaultMapStyle);
+  const [lineColoring, setLineColoring] = useState<LineColoring>('plain');
+  const [isWeatherOn, setIsWeatherOn] = useState(false);
+  const [isChoosingStyle, setIsChoosingStyle] = useState(false);
+  const [openWaypoint, setOpenWaypoint] = useState<Waypoint | null>(null);
+  const [toolbarSize, handleToolbarLayout] = useLayoutSize({ width: 0, height: 60 });
+  const activeColoring = route.stats.hasElevation ? lineColoring : 'plain';
+  const RouteSheet = sheet.sidePanelWidth ? RouteSidePanel : RouteBottomSheet;
+  useSnackbarOffset(sheet.level === 'full' ? 0 : sheet.mapInset);
+
+  function handleLongPress(coordinate: Coordinate): void {
+    haptics.playEffect('longPress');
+    handleWaypointEdit(createBlankWaypoint(coordinate));
+  }
+
+  function handleWaypointEdit(waypoint: Waypoint): void {
+    setOpenWaypoint(null);
+    navigation.navigate('WaypointEditor', { routeId: route.id, styleId, waypoint });
+  }
+
+  return (
+    <>
+      <RouteAppBar detail={detail} styleId={styleId} />
+      <View onLayout={sheet.handleContainerLayout} style={styles.body}>
+        <View style={styles.map}>
+          <RouteMap
+            detail={detail}
+            styleId={styleId}
+            lineColoring={activeColoring}
+            insets={{ top: toolbarSize.height, right: insets.right, bottom: sheet.mapInset }}
+            cursor={mapCursor}
+            focus={selection?.bounds}
+            highlightedRange={selection?.range}
+            selectedWaypointId={(openWaypoint ?? selection?.waypoint)?.id}
+            onFitRoute={clearSelection}
+            onWaypointPress={setOpenWaypoint}
+            onLongPress={handleLongPress}
+          />
+          <OverlayToolbar
+            hasElevation={route.stats.hasElevation}
+            lineColoring={activeColoring}
+            isWeatherOn={isWeatherOn}
+            onLineColoringChange={setLineColoring}
+            onWeatherChange={setIsWeatherOn}
+            onMapStylePress={() => setIsChoosingStyle(true)}
+            onLayout={handleToolbarLayout}
+            style={{ left: 0, right: insets.right }}
+          />
+        </View>
+        <RouteSheet
+          sheet={sheet}
+          renderSummary={() =>
+            route.pointCount > 0 ? (
+              <StatsCard stats={route.stats} />
+            ) : (
+              <WaypointsOnlySummary waypointCount={route.waypointCount} />
+            )
+          }
+          profile={
+            <ElevationProfile
+              detail={detail}
+              highlightedRange={selection?.range ?? null}
+              mapCursor={mapCursor}
+              isInView={sheet.sidePanelWidth !== null || sheet.level !== 'summary'}
+            />
+          }
+          plan={null}
+        />
+      </View>
+      {isChoosingStyle && (
+        <MapStyleSheet
+          title={t('route.mapStyle')}
+          selectedStyleId={styleId}
+          onSelect={setStyleId}
+          onClose={() => setIsChoosingStyle(false)}
+        />
+      )}
+      {openWaypoint && (
+        <WaypointSheet
+          waypoint={openWaypoint}
+          onEdit={handleWaypointEdit}
+          onClose={() => setOpenWaypoint(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The side panel follows the map in the tree and appears on its left.
+  body: { flex: 1, flexDirection: 'row-reverse' },
+  map: { flex: 1 },
+});
