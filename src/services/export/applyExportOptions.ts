@@ -1,0 +1,48 @@
+import { isRepeatOfTracks } from '../../geometry/isRepeatOfTracks';
+import { limitPoints } from '../../geometry/limitPoints';
+import type { ExportContent, ExportOptions } from '../../types/export';
+import type { SegmentDraft } from '../../types/route';
+import type { TaskOptions } from '../../types/task';
+import { yieldIfDue } from '../../utils/scheduler';
+
+export async function applyExportOptions(
+  content: ExportContent,
+  options: ExportOptions,
+  task?: TaskOptions,
+): Promise<ExportContent> {
+  let { segments, waypoints } = content;
+  if (options.writesRoutesAsTracks) {
+    segments = await convertRoutesToTracks(segments);
+  }
+  if (options.maxPointCount !== undefined) {
+    segments = await limitPoints(segments, options.maxPointCount, task);
+  }
+  if (options.omitsWaypoints) {
+    waypoints = [];
+  }
+  if (options.omitsTimestamps) {
+    segments = segments.map(removeTimestamps);
+    waypoints = waypoints.map(waypoint => ({ ...waypoint, time: null }));
+  }
+  return { ...content, segments, waypoints };
+}
+
+/**
+ * Omits the route segments that repeat a track, since a device would count the trip twice. One that
+ * counts in the statistics stays: two merged loops share their ends and are different trips.
+ */
+async function convertRoutesToTracks(segments: SegmentDraft[]): Promise<SegmentDraft[]> {
+  const tracks: SegmentDraft[] = [];
+  for (const segment of segments) {
+    if (segment.isIncludedInStats || !isRepeatOfTracks(segment, segments)) {
+      tracks.push({ ...segment, kind: 'track' });
+    }
+    await yieldIfDue();
+  }
+  return tracks;
+}
+
+function removeTimestamps(segment: SegmentDraft): SegmentDraft {
+  const time = new Float64Array(segment.points.time.length).fill(NaN);
+  return { ...segment, points: { ...segment.points, time } };
+}
