@@ -1,12 +1,13 @@
 import type { PointColumns } from '../types/geometry';
 import type { ActivityHint, SegmentKind, SourceFormat, WaypointDraft } from '../types/route';
+import { assertWithinCapacity } from './assertWithinCapacity';
 import type { ImportErrorReason } from './ImportError';
+import type { PointCollector } from './points/PointCollector';
 
 /** The lines of one trk, rte or Placemark. */
 export interface LineGroup {
   kind: SegmentKind;
   name: string;
-  /** At least one line, each with at least one point. */
   lines: PointColumns[];
 }
 
@@ -17,6 +18,8 @@ export interface RouteDocument {
   activityHint: ActivityHint;
   groups: LineGroup[];
   waypoints: WaypointDraft[];
+  lineCount: number;
+  pointCount: number;
   skippedPointCount: number;
   skippedShapeCount: number;
   hasAddresses: boolean;
@@ -30,6 +33,8 @@ export function createRouteDocument(sourceFormat: SourceFormat, name: string): R
     activityHint: 'unknown',
     groups: [],
     waypoints: [],
+    lineCount: 0,
+    pointCount: 0,
     skippedPointCount: 0,
     skippedShapeCount: 0,
     hasAddresses: false,
@@ -37,12 +42,25 @@ export function createRouteDocument(sourceFormat: SourceFormat, name: string): R
   };
 }
 
-/** Adds the lines that have points as one group, if there are any. */
-export function addLineGroup(route: RouteDocument, group: LineGroup): void {
-  const lines = group.lines.filter(points => points.lat.length > 0);
-  if (lines.length > 0) {
-    route.groups.push({ ...group, lines });
+/** Adds the collected points to group as a line, unless there are none, and group to route. */
+export function addLine(route: RouteDocument, group: LineGroup, points: PointCollector): void {
+  route.skippedPointCount += points.skippedPointCount;
+  if (points.pointCount === 0) {
+    return;
   }
+  route.lineCount++;
+  route.pointCount += points.pointCount;
+  assertWithinCapacity('segments', route.lineCount);
+  assertWithinCapacity('points', route.pointCount);
+  if (group.lines.length === 0) {
+    route.groups.push(group);
+  }
+  group.lines.push(points.toColumns());
+}
+
+export function addWaypoint(route: RouteDocument, waypoint: WaypointDraft): void {
+  route.waypoints.push(waypoint);
+  assertWithinCapacity('waypoints', route.waypoints.length);
 }
 
 export function hasGeometry(route: RouteDocument): boolean {

@@ -1,6 +1,6 @@
 import type { TaskOptions } from '../types/task';
 import { extractGpxPoints } from './gpx/extractGpxPoints';
-import { extractCoordinates } from './kml/coordinates';
+import { extractCoordinates } from './kml/extractCoordinates';
 import { extractTrackSamples } from './kml/trackSamples';
 import { PointRuns, type ExtractRun } from './points/PointRuns';
 import { yieldOrCancel } from './taskSteps';
@@ -43,7 +43,7 @@ export async function extractPointRuns(source: string, task: TaskOptions): Promi
     return yieldOrCancel(task);
   };
 
-  for (let tokenCount = 1; ; tokenCount++) {
+  for (let tokenCount = 1; !runs.isFull; tokenCount++) {
     const kind = scanner.readToken();
     if (kind === 'endOfText' || kind === 'invalid') {
       break;

@@ -13,43 +13,41 @@ export interface ElevationLeg extends IndexRange {
  * MIN_LEG_HEIGHT_M. A reversed series gives the same legs with the opposite sign.
  */
 export async function findElevationLegs(smoothedEle: Float64Array): Promise<ElevationLeg[]> {
-  const legs: IndexRange[] = [];
-  // The extremes since the last turning point. Every comparison with a missing value is false.
-  let lowIndex = smoothedEle.findIndex(Number.isFinite);
-  let highIndex = lowIndex;
-  let direction: 'none' | 'up' | 'down' = 'none';
-  if (lowIndex === -1) {
+  const firstKnownIndex = smoothedEle.findIndex(Number.isFinite);
+  if (firstKnownIndex === -1) {
     return [];
   }
+  const turningIndexes: number[] = [];
+  // The extremes since the last turning point. Every comparison with a missing value is false.
+  let [lowIndex, highIndex] = [firstKnownIndex, firstKnownIndex];
+  let [lowEle, highEle] = [smoothedEle[lowIndex], smoothedEle[highIndex]];
+  let [isAscending, isDescending] = [false, false];
 
   await forEachChunk(smoothedEle.length, (start, end) => {
     for (let index = start; index < end; index++) {
       const ele = smoothedEle[index];
-      if (direction !== 'up' && ele - smoothedEle[lowIndex] >= MIN_LEG_HEIGHT_M) {
-        legs.push({ startIndex: lowIndex, endIndex: index });
-        direction = 'up';
+      if (!isAscending && ele - lowEle >= MIN_LEG_HEIGHT_M) {
+        turningIndexes.push(lowIndex);
+        [isAscending, isDescending] = [true, false];
+        highEle = -Infinity;
+      } else if (!isDescending && highEle - ele >= MIN_LEG_HEIGHT_M) {
+        turningIndexes.push(highIndex);
+        [isAscending, isDescending] = [false, true];
+        lowEle = Infinity;
+      }
+      if (ele > highEle) {
         highIndex = index;
-      } else if (direction !== 'down' && smoothedEle[highIndex] - ele >= MIN_LEG_HEIGHT_M) {
-        legs.push({ startIndex: highIndex, endIndex: index });
-        direction = 'down';
+        highEle = ele;
+      } else if (ele < lowEle) {
         lowIndex = index;
-      } else if (ele > smoothedEle[highIndex]) {
-        highIndex = index;
-        if (direction === 'up') {
-          legs[legs.length - 1].endIndex = index;
-        }
-      } else if (ele < smoothedEle[lowIndex]) {
-        lowIndex = index;
-        if (direction === 'down') {
-          legs[legs.length - 1].endIndex = index;
-        }
+        lowEle = ele;
       }
     }
   });
 
-  return legs.map(({ startIndex, endIndex }) => ({
-    startIndex,
-    endIndex,
-    heightM: smoothedEle[endIndex] - smoothedEle[startIndex],
-  }));
+  const lastIndex = isAscending ? highIndex : lowIndex;
+  return turningIndexes.map((startIndex, legIndex) => {
+    const endIndex = turningIndexes.at(legIndex + 1) ?? lastIndex;
+    return { startIndex, endIndex, heightM: smoothedEle[endIndex] - smoothedEle[startIndex] };
+  });
 }

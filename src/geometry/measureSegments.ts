@@ -1,7 +1,13 @@
 import type { PointColumns } from '../types/geometry';
 import type { Segment, SegmentDraft } from '../types/route';
 import { forEachChunk } from '../utils/scheduler';
-import { computeHaversineM } from './distance';
+import { computeHaversineM, METRES_PER_DEGREE, RADIANS_PER_DEGREE } from './distance';
+
+/**
+ * Up to this step in degrees, squared, the plane through the step gives the haversine distance to
+ * within one part in 10^8, with one trigonometric call instead of five.
+ */
+const MAX_PLANAR_STEP_SQUARED = 0.005 ** 2;
 
 /** Adds cumDist, which continues across the gaps between the segments included in statistics. */
 export async function measureSegments(drafts: SegmentDraft[]): Promise<Segment[]> {
@@ -23,11 +29,38 @@ export async function measureSegments(drafts: SegmentDraft[]): Promise<Segment[]
 async function computeCumDist({ lat, lon }: PointColumns, offsetM: number): Promise<Float64Array> {
   const cumDist = new Float64Array(lat.length);
   cumDist[0] = offsetM;
-  await forEachChunk(lat.length - 1, (start, end) => {
-    for (let index = start; index < end; index++) {
-      const stepM = computeHaversineM(lat[index], lon[index], lat[index + 1], lon[index + 1]);
-      cumDist[index + 1] = cumDist[index] + stepM;
-    }
-  });
+  await forEachChunk(lat.length - 1, (start, end) => addSteps(lat, lon, cumDist, start, end));
   return cumDist;
+}
+
+/** Fills cumDist from start + 1 to end. Locals spare an interpreter a lookup for every point. */
+function addSteps(
+  lat: Float64Array,
+  lon: Float64Array,
+  cumDist: Float64Array,
+  start: number,
+  end: number,
+): void {
+  const { cos, sqrt } = Math;
+  const metresPerDegree = METRES_PER_DEGREE;
+  const halfRadiansPerDegree = RADIANS_PER_DEGREE / 2;
+  let fromLat = lat[start];
+  let fromLon = lon[start];
+  let distanceM = cumDist[start];
+  for (let index = start + 1; index <= end; index++) {
+    const toLat = lat[index];
+    const toLon = lon[index];
+    const latStep = toLat - fromLat;
+    const lonStep = toLon - fromLon;
+    const latStepSquared = latStep * latStep;
+    if (latStepSquared + lonStep * lonStep <= MAX_PLANAR_STEP_SQUARED) {
+      const eastStep = lonStep * cos((fromLat + toLat) * halfRadiansPerDegree);
+      distanceM += metresPerDegree * sqrt(latStepSquared + eastStep * eastStep);
+    } else {
+      distanceM += computeHaversineM(fromLat, fromLon, toLat, toLon);
+    }
+    cumDist[index] = distanceM;
+    fromLat = toLat;
+    fromLon = toLon;
+  }
 }

@@ -1,8 +1,13 @@
-import type { PointColumns } from '../../types/geometry';
 import type { TaskOptions } from '../../types/task';
 import { PointCollector } from '../points/PointCollector';
 import type { PointRuns } from '../points/PointRuns';
-import { addLineGroup, createRouteDocument, type RouteDocument } from '../RouteDocument';
+import {
+  addLine,
+  addWaypoint,
+  createRouteDocument,
+  type LineGroup,
+  type RouteDocument,
+} from '../RouteDocument';
 import { yieldOrCancel } from '../taskSteps';
 import { readDescription } from '../xml/readDescription';
 import { findChild, findElements, getChildText, type XmlElement } from '../xml/XmlElement';
@@ -17,7 +22,7 @@ export async function parseGpx(
   const name = getChildText(findChild(root, 'metadata'), 'name') || getChildText(root, 'name');
   const route = createRouteDocument('gpx', name);
   for (const element of await findElements(root.children, ['trk', 'rte'])) {
-    await addLines(route, element, runs, task);
+    await readLines(route, element, runs, task);
     if (route.activityHint === 'unknown') {
       route.activityHint = parseActivityHint(getChildText(element, 'type'));
     }
@@ -25,21 +30,22 @@ export async function parseGpx(
   }
   const waypointElements = await findElements(root.children, ['wpt']);
   for (const [index, element] of waypointElements.entries()) {
-    addWaypoint(route, element);
+    readWaypoint(route, element);
     task.onProgress?.(index / waypointElements.length);
     await yieldOrCancel(task);
   }
   return route;
 }
 
-async function addLines(
+async function readLines(
   route: RouteDocument,
   element: XmlElement,
   runs: PointRuns,
   task: TaskOptions,
 ): Promise<void> {
   const isTrack = element.name === 'trk';
-  const lines: PointColumns[] = [];
+  const name = getChildText(element, 'name');
+  const group: LineGroup = { kind: isTrack ? 'track' : 'route', name, lines: [] };
   for (const line of isTrack ? await findElements(element.children, ['trkseg']) : [element]) {
     const points = new PointCollector();
     for (const point of await findElements(line.children, [isTrack ? 'trkpt' : 'rtept'])) {
@@ -55,14 +61,12 @@ async function addLines(
         await yieldOrCancel(task);
       }
     }
-    route.skippedPointCount += points.skippedPointCount;
-    lines.push(points.toColumns());
+    addLine(route, group, points);
+    await yieldOrCancel(task);
   }
-  const name = getChildText(element, 'name');
-  addLineGroup(route, { kind: isTrack ? 'track' : 'route', name, lines });
 }
 
-function addWaypoint(route: RouteDocument, element: XmlElement): void {
+function readWaypoint(route: RouteDocument, element: XmlElement): void {
   const points = new PointCollector();
   appendPointElement(points, element);
   const position = points.toWaypointPosition();
@@ -70,7 +74,7 @@ function addWaypoint(route: RouteDocument, element: XmlElement): void {
     route.skippedPointCount++;
     return;
   }
-  route.waypoints.push({
+  addWaypoint(route, {
     ...position,
     name: getChildText(element, 'name'),
     description:
@@ -80,7 +84,7 @@ function addWaypoint(route: RouteDocument, element: XmlElement): void {
 }
 
 function appendPointElement(points: PointCollector, element: XmlElement): void {
-  points.appendPoint(
+  points.appendTextPoint(
     element.attributes?.lat,
     element.attributes?.lon,
     getChildText(element, 'ele'),

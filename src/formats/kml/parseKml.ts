@@ -1,9 +1,14 @@
-import type { PointColumns } from '../../types/geometry';
 import type { TaskOptions } from '../../types/task';
 import { parseTimestamp } from '../points/parseTimestamp';
 import type { PointCollector } from '../points/PointCollector';
 import type { PointRuns } from '../points/PointRuns';
-import { addLineGroup, createRouteDocument, type RouteDocument } from '../RouteDocument';
+import {
+  addLine,
+  addWaypoint,
+  createRouteDocument,
+  type LineGroup,
+  type RouteDocument,
+} from '../RouteDocument';
 import { yieldOrCancel } from '../taskSteps';
 import { readDescription } from '../xml/readDescription';
 import {
@@ -30,45 +35,44 @@ export async function parseKml(
   for (const [index, feature] of features.entries()) {
     route.hasNetworkLinks ||= feature.name === 'NetworkLink';
     route.hasAddresses ||= getChildText(feature, 'address') !== '';
-    await addPlacemark(route, feature, runs, task);
+    await readPlacemark(route, feature, runs, task);
     task.onProgress?.(index / features.length);
     await yieldOrCancel(task);
   }
   return route;
 }
 
-async function addPlacemark(
+async function readPlacemark(
   route: RouteDocument,
   placemark: XmlElement,
   runs: PointRuns,
   task: TaskOptions,
 ): Promise<void> {
-  const lines: PointColumns[] = [];
+  const kind = getDataValue(placemark, 'kind') === 'route' ? 'route' : 'track';
+  const group: LineGroup = { kind, name: getChildText(placemark, 'name'), lines: [] };
   for (const geometry of await findElements([placemark], GEOMETRY_NAMES)) {
     if (SHAPE_NAMES.includes(geometry.name)) {
       route.skippedShapeCount++;
       continue;
     }
     const points = await readGeometry(geometry, runs, task);
-    route.skippedPointCount += points.skippedPointCount;
     if (geometry.name === 'Point') {
-      addWaypoint(route, placemark, points);
+      readWaypoint(route, placemark, points);
     } else {
-      lines.push(points.toColumns());
+      addLine(route, group, points);
     }
     await yieldOrCancel(task);
   }
-  const kind = getDataValue(placemark, 'kind') === 'route' ? 'route' : 'track';
-  addLineGroup(route, { kind, name: getChildText(placemark, 'name'), lines });
 }
 
-function addWaypoint(route: RouteDocument, placemark: XmlElement, points: PointCollector): void {
+function readWaypoint(route: RouteDocument, placemark: XmlElement, points: PointCollector): void {
   const position = points.toWaypointPosition();
   if (!position) {
+    route.skippedPointCount++;
     return;
   }
   const timeMs = parseTimestamp(getChildText(findChild(placemark, 'TimeStamp'), 'when'));
-  route.waypoints.push({
+  addWaypoint(route, {
     ...position,
     // An altitude of 0 is how KML writes a point on the ground.
     ele: position.ele === 0 ? null : position.ele,

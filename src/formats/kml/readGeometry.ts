@@ -3,8 +3,11 @@ import { PointCollector } from '../points/PointCollector';
 import type { PointRuns } from '../points/PointRuns';
 import { yieldOrCancel } from '../taskSteps';
 import { findChild, getChildText, getText, type XmlElement } from '../xml/XmlElement';
-import { parseCoordinates } from './coordinates';
 import { readTrack } from './trackSamples';
+
+/** `lon,lat,altitude`, with optional white space around the commas and values possibly absent. */
+const TUPLE = /([^\s,]+)(?:\s*,\s*([^\s,]*)(?:\s*,\s*([^\s,]*))?)?/g;
+const TUPLES_PER_YIELD = 2_000;
 
 /** Returns the points of a Point, LineString or Track element. */
 export async function readGeometry(
@@ -27,10 +30,18 @@ async function readCoordinates(
   task: TaskOptions,
 ): Promise<PointCollector> {
   const element = findChild(geometry, 'coordinates');
-  if (!element) {
-    return new PointCollector();
+  const extractedPoints = element && runs.getRun(element)?.points;
+  return extractedPoints ?? parseTuples(getText(element ?? ''), task);
+}
+
+async function parseTuples(text: string, task: TaskOptions): Promise<PointCollector> {
+  const points = new PointCollector();
+  let tupleCount = 0;
+  for (const match of text.matchAll(TUPLE)) {
+    points.appendTextPoint(match[2], match[1], match[3]);
+    if (++tupleCount % TUPLES_PER_YIELD === 0) {
+      await yieldOrCancel(task);
+    }
   }
-  return (
-    runs.getRun(element)?.points ?? parseCoordinates(getText(element), () => yieldOrCancel(task))
-  );
+  return points;
 }

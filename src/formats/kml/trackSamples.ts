@@ -4,17 +4,18 @@ import { forEachChunk } from '../../utils/scheduler';
 import { matchRun } from '../points/matchRun';
 import { PointCollector } from '../points/PointCollector';
 import type { PointRun, PointRuns, RunStart, TrackSamples } from '../points/PointRuns';
+import { ASCII_TEXT, SPACE } from '../xml/patterns';
 import { findElements, getText, type XmlElement } from '../xml/XmlElement';
-import { SPACE } from '../xml/XmlScanner';
 
 const SAMPLES_PER_CHUNK = 2_000;
 
-/** ASCII without markup or references, which means the same before and after decoding. */
-const TEXT = '[ +-:A-Za-z]*';
-const WHEN = `<when>(${TEXT})</when>`;
-const COORD = `<gx:coord>(${TEXT})</gx:coord>|<coord>(${TEXT})</coord>`;
-const ANGLES = `<gx:angles>${TEXT}</gx:angles>`;
+const WHEN = `<when>(${ASCII_TEXT})</when>`;
+const COORD = `<gx:coord>(${ASCII_TEXT})</gx:coord>|<coord>(${ASCII_TEXT})</coord>`;
+const ANGLES = `<gx:angles>${ASCII_TEXT}</gx:angles>`;
 const SAMPLE = new RegExp(`${SPACE}*(?:${WHEN}|${COORD}|${ANGLES})`, 'y');
+
+/** `lon lat`, with an optional altitude. */
+const COORD_VALUES = /^\s*(\S+)\s+(\S+)\s*(\S*)/;
 
 /** Extracts consecutive `when`, `coord` and `angles` elements, in any order. */
 export async function extractTrackSamples(start: RunStart): Promise<PointRun | null> {
@@ -42,8 +43,8 @@ export async function readTrack(
   const appendPoints = (start: number, end: number): void => {
     throwIfAborted(task.signal);
     for (let index = start; index < end; index++) {
-      const values = coordTexts[index].trim().split(/\s+/, 3);
-      points.appendPoint(values[1], values[0], values[2], whenTexts[index]);
+      const match = COORD_VALUES.exec(coordTexts[index]);
+      points.appendTextPoint(match?.[2], match?.[1], match?.[3], whenTexts[index]);
     }
   };
   await forEachChunk(coordTexts.length, appendPoints, SAMPLES_PER_CHUNK);

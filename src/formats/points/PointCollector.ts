@@ -1,10 +1,11 @@
 import type { PointColumns } from '../../types/geometry';
 import type { WaypointDraft } from '../../types/route';
+import { assertWithinCapacity } from '../assertWithinCapacity';
 import { parseTimestamp } from './parseTimestamp';
 
 const INITIAL_CAPACITY = 4;
 
-/** Validates points that are given as text, and collects the valid ones in growing columns. */
+/** Validates points and collects the valid ones in growing columns. */
 export class PointCollector {
   pointCount = 0;
   skippedPointCount = 0;
@@ -15,9 +16,7 @@ export class PointCollector {
   private time: Float64Array = new Float64Array(INITIAL_CAPACITY);
 
   /** Appends a point, or counts it as skipped when a coordinate is missing or out of range. */
-  appendPoint(latText?: string, lonText?: string, eleText?: string, timeText?: string): void {
-    const lat = parseDecimal(latText);
-    const lon = parseDecimal(lonText);
+  appendPoint(lat: number, lon: number, ele: number, timeMs: number): void {
     if (!(lat >= -90 && lat <= 90 && lon >= -180 && lon <= 180)) {
       this.skippedPointCount++;
       return;
@@ -28,8 +27,13 @@ export class PointCollector {
     }
     this.lat[index] = lat;
     this.lon[index] = lon;
-    this.ele[index] = parseElevation(eleText);
-    this.time[index] = timeText ? parseTimestamp(timeText) : NaN;
+    this.ele[index] = ele > -9999 && ele < 9999 ? ele : checkExtremeElevation(ele);
+    this.time[index] = timeMs;
+  }
+
+  appendTextPoint(lat?: string, lon?: string, ele?: string, time?: string): void {
+    const timeMs = time ? parseTimestamp(time) : NaN;
+    this.appendPoint(parseDecimal(lat), parseDecimal(lon), parseDecimal(ele), timeMs);
   }
 
   appendAll(other: PointCollector): void {
@@ -71,6 +75,7 @@ export class PointCollector {
   }
 
   private growColumns(capacity: number): void {
+    assertWithinCapacity('points', this.pointCount);
     this.capacity = capacity;
     for (const key of ['lat', 'lon', 'ele', 'time'] as const) {
       const column = new Float64Array(capacity);
@@ -89,7 +94,6 @@ function parseDecimal(text: string | undefined): number {
 }
 
 /** Devices and terrain models write ±9999 or -32768 for an unknown elevation. */
-function parseElevation(text: string | undefined): number {
-  const ele = parseDecimal(text);
-  return Number.isFinite(ele) && ele !== 9999 && ele !== -9999 && ele !== -32768 ? ele : NaN;
+function checkExtremeElevation(ele: number): number {
+  return Number.isFinite(ele) && Math.abs(ele) !== 9999 && ele !== -32768 ? ele : NaN;
 }

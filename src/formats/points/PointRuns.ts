@@ -1,5 +1,8 @@
+import { assertWithinCapacity } from '../assertWithinCapacity';
 import type { XmlElement } from '../xml/XmlElement';
 import type { PointCollector } from './PointCollector';
+
+const MAX_RUN_COUNT = 50_000;
 
 /** The text of a KML Track's `when` and `coord` elements, which pair by index. */
 export interface TrackSamples {
@@ -34,9 +37,17 @@ export class PointRuns {
   private readonly runsById = new Map<string | undefined, PointRun>();
   /** Random, so that no element of the file can pass for a placeholder. */
   private readonly idPrefix = Math.random().toString(36);
+  private pointCount = 0;
+
+  /** Each run has a fixed cost in memory, so further points are left to the XML parser. */
+  get isFull(): boolean {
+    return this.runsById.size >= MAX_RUN_COUNT;
+  }
 
   /** Stores run and returns the XML of its placeholder. */
   addRun(tagName: string, run: PointRun): string {
+    this.pointCount += run.points?.pointCount ?? 0;
+    assertWithinCapacity('points', this.pointCount);
     const id = `${this.idPrefix}-${this.runsById.size}`;
     this.runsById.set(id, run);
     return `<${tagName} run="${id}"/>`;

@@ -1,5 +1,4 @@
-/** XML's white space, as a pattern. `\s` would also match bytes of multi-byte characters. */
-export const SPACE = '[ \\t\\r\\n]';
+import { SPACE } from './patterns';
 
 const NAME = `[^ \\t\\r\\n<>/="'!?]+`;
 const ATTRIBUTE = `${SPACE}+${NAME}${SPACE}*=${SPACE}*(?:"[^<"]*"|'[^<']*')`;
@@ -12,7 +11,8 @@ const SECTIONS = [
 ];
 
 /** 'startTag' includes `<a/>`; 'other' is a comment, CDATA, an instruction or a declaration. */
-type TokenKind = 'startTag' | 'endTag' | 'entityDeclaration' | 'other' | 'invalid' | 'endOfText';
+export type TokenKind =
+  'startTag' | 'endTag' | 'entityDeclaration' | 'other' | 'invalid' | 'endOfText';
 
 /**
  * Steps through the markup of a document and tracks the open elements. It finds the positions at

@@ -1,9 +1,9 @@
+import { assertWithinCapacity } from '../assertWithinCapacity';
 import { ImportError } from '../ImportError';
-import { XmlScanner } from './XmlScanner';
+import { XmlScanner, type TokenKind } from './XmlScanner';
 
 const MAX_NESTING_DEPTH = 100;
-/** These two limits bound the memory of the element tree and of fast-xml-parser's validator. */
-const MAX_ELEMENT_COUNT = 2_000_000;
+/** fast-xml-parser needs over 30 bytes for each character of a tag, which cannot be cut. */
 const MAX_UNSPLITTABLE_LENGTH = 2 * 1024 * 1024;
 
 const MAX_REFERENCE_LENGTH = 32;
@@ -40,8 +40,8 @@ export function* splitXml(text: string, fragmentLength: number): Generator<XmlFr
   let elementCount = 0;
   while (scanner.position < text.length) {
     const textIndex = scanner.position;
-    if (readValidToken(scanner) === 'startTag' && ++elementCount > MAX_ELEMENT_COUNT) {
-      throw new ImportError('tooManyElements');
+    if (readValidToken(scanner) === 'startTag') {
+      assertWithinCapacity('elements', ++elementCount);
     }
     // Cuts fall in the text, possibly empty, between textIndex and the token.
     while (scanner.ancestors.length > 0 && scanner.tokenIndex - startIndex >= fragmentLength) {
@@ -55,7 +55,7 @@ export function* splitXml(text: string, fragmentLength: number): Generator<XmlFr
   yield cutFragment(text.length);
 }
 
-function readValidToken(scanner: XmlScanner): string {
+function readValidToken(scanner: XmlScanner): TokenKind {
   const textIndex = scanner.position;
   const kind = scanner.readToken();
   if (kind === 'entityDeclaration') {
