@@ -13,6 +13,7 @@ import { createQueryClient } from './src/hooks/queries/queryClient';
 import { createI18n } from './src/i18n/createI18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { PlatformAdapters } from './src/platform/PlatformAdapters';
+import { SystemThemeProvider } from './src/theme/SystemThemeProvider';
 
 interface AppProps {
   adapters: PlatformAdapters;
@@ -29,13 +30,15 @@ export function App({ adapters }: AppProps): ReactElement {
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>
               <StatusBar barStyle="light-content" />
-              <ErrorBoundary FallbackComponent={RenderErrorFallback}>
-                <StartupGate>
-                  <AppLayers>
-                    <RootNavigator />
-                  </AppLayers>
-                </StartupGate>
-              </ErrorBoundary>
+              <SystemThemeProvider>
+                <ErrorBoundary FallbackComponent={RenderErrorFallback}>
+                  <StartupGate>
+                    <AppLayers>
+                      <RootNavigator />
+                    </AppLayers>
+                  </StartupGate>
+                </ErrorBoundary>
+              </SystemThemeProvider>
             </QueryClientProvider>
           </I18nextProvider>
         </AdaptersContext>

@@ -88,8 +88,9 @@ export class SqlJsDatabase implements Database {
 }
 
 function convertParameter(value: unknown, index: number): SqlJsValue {
-  if (value instanceof ArrayBuffer) {
-    return new Uint8Array(value);
+  // instanceof fails in Jest, where typed arrays and ArrayBuffer come from different realms.
+  if (Object.prototype.toString.call(value) === '[object ArrayBuffer]') {
+    return new Uint8Array(value as ArrayBuffer);
   }
   if (typeof value === 'boolean') {
     return Number(value);

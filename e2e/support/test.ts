@@ -33,7 +33,7 @@ export const test = baseTest.extend<{ expectedConsolePattern: RegExp | null }>({
     await serveTiles(context);
     await runTest(page);
     expect(
-      messages.filter(
+      [...new Set(messages)].filter(
         text => !DRIVER_MESSAGE_PATTERN.test(text) && !expectedConsolePattern?.test(text),
       ),
     ).toEqual([]);

@@ -47,7 +47,7 @@ export function findPasses(path: RoutePath, target: Coordinate, radiusM: number)
 }
 
 /** Returns the closest approach to the projection's origin of the edge that starts at index. */
-function findEdgeApproach(
+export function findEdgeApproach(
   path: RoutePath,
   span: PathSpan,
   index: number,

@@ -12,7 +12,8 @@ import { commitWithFileMoves } from './storage/commitWithFileMoves';
 import { getOriginalPath, ORIGINALS_DIRECTORY } from './storage/paths';
 import { summarizeRoute } from './summarizeRoute';
 
-export type RouteDraft = Omit<ParsedRoute, 'warnings'>;
+export type RouteDraft = Omit<ParsedRoute, 'warnings'> &
+  Partial<Pick<Route, 'editVersion' | 'plannedStartAt'>>;
 
 /** A file in temporary storage that becomes a route's original. */
 export interface OriginalFile {
@@ -42,8 +43,8 @@ export async function createRoute(
     importedAt: createdAt,
     updatedAt: createdAt,
     activityHint: draft.activityHint,
-    plannedStartAt: null,
-    editVersion: 0,
+    plannedStartAt: draft.plannedStartAt ?? null,
+    editVersion: draft.editVersion ?? 0,
     ...(await summarizeRoute({ segments, waypoints })),
   };
 

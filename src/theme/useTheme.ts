@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 import { darkPalette, lightPalette, type Palette } from './palettes';
 
 export interface Theme {
@@ -9,7 +9,8 @@ export interface Theme {
 export const LIGHT_THEME: Theme = { colors: lightPalette, isDark: false };
 export const DARK_THEME: Theme = { colors: darkPalette, isDark: true };
 
-/** Returns the theme that matches the system's appearance. */
+export const ThemeContext = createContext(LIGHT_THEME);
+
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? DARK_THEME : LIGHT_THEME;
+  return useContext(ThemeContext);
 }

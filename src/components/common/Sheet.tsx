@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII } from '../../theme/metrics';
 import { IconButton } from './IconButton';
@@ -23,8 +24,8 @@ interface SheetProps {
   onClose: () => void;
   /** Stays visible below the scrolling children and above the keyboard. */
   footer?: ReactNode;
-  /** Fills the screen's height and leaves scrolling to the children, for a virtualized list. */
-  isFullHeight?: boolean;
+  /** Leaves scrolling and padding to the children. */
+  hasVirtualizedList?: boolean;
   children: ReactNode;
 }
 
@@ -43,12 +44,13 @@ function SheetPanel({
   leading,
   onClose,
   footer,
-  isFullHeight,
+  hasVirtualizedList,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const focusScrollProps = useScrollToFocusedInput();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offsetY]);
@@ -71,12 +73,7 @@ function SheetPanel({
       <Animated.View
         role="dialog"
         aria-label={title}
-        style={[
-          styles.panel,
-          isFullHeight && styles.fill,
-          { paddingBottom: insets.bottom },
-          offsetStyle,
-        ]}
+        style={[styles.panel, { paddingBottom: insets.bottom }, offsetStyle]}
       >
         <GestureDetector gesture={dismissGesture}>
           <View collapsable={false}>
@@ -96,10 +93,11 @@ function SheetPanel({
             </View>
           </View>
         </GestureDetector>
-        {isFullHeight ? (
+        {hasVirtualizedList ? (
           children
         ) : (
           <ScrollView
+            {...focusScrollProps}
             contentContainerStyle={styles.content}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}

@@ -1,14 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { EdgePadding } from '../../map/MapViewProps';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { FLOATING_SHADOW, RADII } from '../../theme/metrics';
 import type { Coordinate } from '../../types/geometry';
 import type { RouteDetail, Waypoint } from '../../types/route';
 import type { MapStyleId } from '../../types/settings';
-import { Icon } from '../common/Icon';
-import { MapText } from '../map/MapText';
+import { MapHint } from '../map/MapHint';
 import { RouteMap } from '../map/RouteMap';
 import { WaypointMarker } from '../map/WaypointMarker';
 
@@ -32,7 +28,6 @@ export function WaypointEditorMap({
   center,
   onMove,
 }: WaypointEditorMapProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
   const detailWithoutDraft = useMemo(
     () => ({ ...detail, waypoints: detail.waypoints.filter(({ id }) => id !== draft.id) }),
@@ -63,31 +58,7 @@ export function WaypointEditorMap({
           },
         ]}
       />
-      <View aria-hidden style={styles.hint}>
-        <Icon name="move" size={16} />
-        <MapText variant="footnoteStrong" style={styles.hintText}>
-          {t('waypoint.dragHint')}
-        </MapText>
-      </View>
+      <MapHint icon="move" text={t('waypoint.dragHint')} />
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  hint: {
-    position: 'absolute',
-    top: 10,
-    maxWidth: '92%',
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 6,
-    paddingHorizontal: 12,
-    paddingVertical: 8,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
-    boxShadow: FLOATING_SHADOW,
-    pointerEvents: 'none',
-  },
-  hintText: { flexShrink: 1 },
-}));
