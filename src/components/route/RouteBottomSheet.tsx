@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -40,6 +40,11 @@ export function RouteBottomSheet({
     [heights.summary, heights.profile, heights.full],
   );
   useBackButton(() => setLevel('summary'), isFocused && level !== 'summary');
+
+  // Changing the index prop makes the library write a shared value while it renders.
+  const [initialIndex] = useState(levelIndex);
+  const bottomSheet = useRef<BottomSheet>(null);
+  useEffect(() => bottomSheet.current?.snapToIndex(levelIndex), [levelIndex]);
 
   // The next section would otherwise show in the safe area below the current one.
   const animatedIndex = useSharedValue(levelIndex);
@@ -94,7 +99,8 @@ export function RouteBottomSheet({
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel=""
-      index={levelIndex}
+      ref={bottomSheet}
+      index={initialIndex}
       animatedIndex={animatedIndex}
       snapPoints={snapPoints}
       animateOnMount={false}
