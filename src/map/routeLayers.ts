@@ -5,7 +5,7 @@ import type { MapLayer } from './MapViewProps';
 
 const LINE_WIDTH = 4.5;
 const CASING_WIDTH = 8;
-const HIGHLIGHT_WIDTH = 17;
+const HIGHLIGHT_WIDTH = 16;
 const REMOVED_LINE_WIDTH = 3;
 /** In line widths. */
 const DASH_LENGTH = 2;
@@ -48,7 +48,7 @@ export const ARROW_LAYERS: MapLayer[] = [
       'icon-image': 'arrow' satisfies MapImageId,
       'icon-rotate': ['get', 'bearingDeg'],
       'icon-rotation-alignment': 'map',
-      'icon-allow-overlap': true,
+      'icon-padding': 0,
     },
   },
 ];

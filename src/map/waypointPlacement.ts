@@ -43,17 +43,15 @@ export async function placeWaypoints(
   viewport: Viewport,
   selectedWaypointId: string | null,
 ): Promise<WaypointPlacement[]> {
-  const isInView = ({ x, y }: MapPoint): boolean =>
-    x >= 0 && x <= viewport.width && y >= 0 && y <= viewport.height;
+  const isSelected = ({ waypoint }: ProjectedWaypoint): boolean =>
+    waypoint.id === selectedWaypointId;
   // A short list keeps its pins outside the view too, so that they are there during a pan.
   const candidates = await projectWaypoints(
     waypoints,
     viewport,
-    point => waypoints.length <= MAX_PIN_COUNT || isInView(point),
+    pin => waypoints.length <= MAX_PIN_COUNT || isSelected(pin) || isInView(pin, viewport),
   );
   const isDense = candidates.length > MAX_PIN_COUNT;
-  const isSelected = ({ waypoint }: ProjectedWaypoint): boolean =>
-    waypoint.id === selectedWaypointId;
   // The repeated entry overlaps itself and is dropped.
   const rankedCandidates = candidates.filter(isSelected).concat(candidates);
   const pins = await selectDisjoint(
@@ -98,15 +96,16 @@ export function listPinBoxes(waypoints: Waypoint[]): MarkerBox[] {
 async function projectWaypoints(
   waypoints: Waypoint[],
   viewport: Viewport,
-  isIncluded: (point: MapPoint) => boolean,
+  isIncluded: (candidate: ProjectedWaypoint) => boolean,
 ): Promise<ProjectedWaypoint[]> {
   const project = createScreenProjection(viewport);
   const projectedWaypoints: ProjectedWaypoint[] = [];
   const projectChunk = (start: number, end: number): void => {
     for (const waypoint of waypoints.slice(start, end)) {
-      const point = project(waypoint);
-      if (isIncluded(point)) {
-        projectedWaypoints.push({ x: point.x, y: point.y, waypoint });
+      const { x, y } = project(waypoint);
+      const candidate = { x, y, waypoint };
+      if (isIncluded(candidate)) {
+        projectedWaypoints.push(candidate);
       }
     }
   };
@@ -132,6 +131,14 @@ async function selectDisjoint(
   };
   await forEachChunk(candidates.length, selectFromChunk, CHUNK_SIZE);
   return selected;
+}
+
+function isInView({ x, y, waypoint }: ProjectedWaypoint, { width, height }: Viewport): boolean {
+  return (
+    y >= PIN_HEIGHT + LABEL_HEIGHT &&
+    y <= height &&
+    Math.abs(x - width / 2) <= (width - estimateLabelWidth(waypoint)) / 2
+  );
 }
 
 function isOverlapping(first: Rectangle, second: Rectangle): boolean {

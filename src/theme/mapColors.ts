@@ -6,6 +6,7 @@ export interface RouteColors {
   casing: string;
   /** The parts that a trim removes. */
   removedLine: string;
+  /** Differs from every slope and elevation colour. */
   highlight: string;
 }
 
@@ -13,7 +14,7 @@ const lightRouteColors: RouteColors = {
   line: '#2563EB',
   casing: '#FFFFFF',
   removedLine: '#7B828E',
-  highlight: '#FBBF24',
+  highlight: '#22D3EE',
 };
 
 export const ROUTE_COLORS: Record<MapStyleId, RouteColors> = {
@@ -34,7 +35,7 @@ export const MARKER_COLORS = {
 
 /** From the lowest elevation to the highest. */
 export const ELEVATION_RAMP = {
-  colors: ['#3730A3', '#7C3AED', '#EC4899', '#FBBF24'],
+  colors: ['#4F46E5', '#9333EA', '#EC4899', '#FBBF24'],
   locations: [0, 1 / 3, 2 / 3, 1],
 };
 

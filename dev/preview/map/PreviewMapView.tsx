@@ -16,20 +16,27 @@ import { PreviewSource } from './PreviewSource';
 
 interface StyledMapProps extends MapViewProps {
   lastCameraRef: RefObject<MapCamera>;
+  /** The last targetCamera that a map was moved to. */
+  appliedCameraRef: RefObject<MapCamera>;
 }
 
 /** The MapView adapter on maplibre-gl. As on a phone, a style change creates a new map. */
 export function PreviewMapView(props: MapViewProps): ReactElement {
   const lastCameraRef = useRef(props.targetCamera);
+  const appliedCameraRef = useRef(props.targetCamera);
   return (
-    <StyledMap key={`${props.styleId}-${props.units}`} {...props} lastCameraRef={lastCameraRef} />
+    <StyledMap
+      key={`${props.styleId}-${props.units}`}
+      {...props}
+      lastCameraRef={lastCameraRef}
+      appliedCameraRef={appliedCameraRef}
+    />
   );
 }
 
 function StyledMap(props: StyledMapProps): ReactElement {
-  const { targetCamera, sources, markers, cursor } = props;
+  const { targetCamera, appliedCameraRef, sources, markers, cursor } = props;
   const containerRef = useRef<HTMLDivElement>(null);
-  const appliedCameraRef = useRef(targetCamera);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const getProps = useEffectEvent(() => props);
 
@@ -65,7 +72,7 @@ function StyledMap(props: StyledMapProps): ReactElement {
       appliedCameraRef.current = targetCamera;
       loadedMap.easeTo({ ...targetCamera, duration: getProps().cameraDurationMs });
     }
-  }, [loadedMap, targetCamera]);
+  }, [loadedMap, targetCamera, appliedCameraRef]);
 
   return (
     <>

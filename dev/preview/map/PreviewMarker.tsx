@@ -24,10 +24,11 @@ export function PreviewMarker({ map, marker }: PreviewMarkerProps): ReactElement
   useLayoutEffect(() => {
     mapMarker.setLngLat(coordinate);
     element.style.zIndex = String(zIndex);
-  }, [mapMarker, element, coordinate, zIndex]);
+    element.style.pointerEvents = onPress ? 'auto' : 'none';
+  }, [mapMarker, element, coordinate, zIndex, onPress]);
 
   return createPortal(
-    <div onClick={onPress} style={{ display: 'flex', cursor: onPress && 'pointer' }}>
+    <div onClick={onPress} style={{ display: 'flex', cursor: 'pointer' }}>
       {view}
     </div>,
     element,

@@ -7,7 +7,7 @@ import type { Waypoint } from '../../types/route';
 import { EndpointMarker } from './EndpointMarker';
 import { WaypointMarker } from './WaypointMarker';
 
-export const MARKER_Z_INDEXES = { finish: 1, start: 2, pin: 3, selectedPin: 4, extra: 5 };
+export const MARKER_Z_INDEXES = { pin: 1, finish: 2, start: 3, selectedPin: 4, extra: 5 };
 
 /** A loop and a single point show the start alone. */
 export function buildEndpointMarkers(path: RoutePath): MapMarker[] {

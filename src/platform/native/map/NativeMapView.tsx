@@ -26,13 +26,21 @@ type RegionEvent = NativeSyntheticEvent<ViewStateChangeEvent>;
 
 interface StyledMapProps extends MapViewProps {
   lastCameraRef: RefObject<MapCamera | null>;
+  /** The last targetCamera that a map was moved to. */
+  appliedCameraRef: RefObject<MapCamera>;
 }
 
 /** A style change mounts a new map, because Android re-adds layers to a new style out of order. */
 export function NativeMapView(props: MapViewProps): ReactElement {
   const lastCameraRef = useRef<MapCamera>(null);
+  const appliedCameraRef = useRef(props.targetCamera);
   return (
-    <StyledMap key={`${props.styleId}-${props.units}`} {...props} lastCameraRef={lastCameraRef} />
+    <StyledMap
+      key={`${props.styleId}-${props.units}`}
+      {...props}
+      lastCameraRef={lastCameraRef}
+      appliedCameraRef={appliedCameraRef}
+    />
   );
 }
 
@@ -42,6 +50,7 @@ function StyledMap({
   targetCamera,
   cameraDurationMs,
   lastCameraRef,
+  appliedCameraRef,
   sources,
   markers,
   cursor,
@@ -55,7 +64,6 @@ function StyledMap({
   const [restoredCamera] = useState(lastCameraRef.current);
   const [isLoaded, setIsLoaded] = useState(false);
   const cameraRef = useRef<CameraRef>(null);
-  const appliedCameraRef = useRef(targetCamera);
 
   useEffect(() => subscribeToTileErrors(onTileError), [onTileError]);
 
@@ -65,7 +73,7 @@ function StyledMap({
       appliedCameraRef.current = targetCamera;
       cameraRef.current?.easeTo({ ...convertCamera(targetCamera), duration: cameraDurationMs });
     }
-  }, [isLoaded, targetCamera, cameraDurationMs]);
+  }, [isLoaded, targetCamera, cameraDurationMs, appliedCameraRef]);
 
   function handleRegionWillChange({ nativeEvent }: RegionEvent): void {
     // Android also sets userInteraction for the app's own animations.
