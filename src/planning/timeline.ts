@@ -1,14 +1,25 @@
 import { sum } from 'd3-array';
+import { MINUTE_MS } from '../constants/time';
+import { clamp } from '../utils/math';
 import { forEachChunk } from '../utils/scheduler';
 import { interpolateSeries } from './interpolateSeries';
 import { computeSpeedKmh, type Pace } from './pace';
 import type { ResampledSpan } from './resampleProfile';
+
+/** A steeper step is an elevation error, which would otherwise add hours to the estimate. */
+const MAX_GRADE_PERCENT = 100;
 
 /** The estimated moving time from the route's start to each distance along it. */
 export interface Timeline {
   distancesM: Float64Array;
   elapsedS: Float64Array;
   durationS: number;
+}
+
+/** A timeline that begins at a chosen start time. */
+export interface Schedule {
+  startMs: number;
+  timeline: Timeline;
 }
 
 export async function buildTimeline(profile: ResampledSpan[], pace: Pace): Promise<Timeline> {
@@ -19,7 +30,11 @@ export async function buildTimeline(profile: ResampledSpan[], pace: Pace): Promi
   for (const { startM, stepM, risesM } of profile) {
     await forEachChunk(risesM.length, (start, end) => {
       for (let stepIndex = start; stepIndex < end; stepIndex++) {
-        const speedKmh = computeSpeedKmh(pace, (100 * risesM[stepIndex]) / stepM);
+        const gradePercent = (100 * risesM[stepIndex]) / stepM;
+        const speedKmh = computeSpeedKmh(
+          pace,
+          clamp(gradePercent, -MAX_GRADE_PERCENT, MAX_GRADE_PERCENT),
+        );
         index++;
         distancesM[index] = startM + (stepIndex + 1) * stepM;
         elapsedS[index] = elapsedS[index - 1] + (3.6 * stepM) / speedKmh;
@@ -31,4 +46,9 @@ export async function buildTimeline(profile: ResampledSpan[], pace: Pace): Promi
 
 export function getElapsedS({ distancesM, elapsedS }: Timeline, distanceM: number): number {
   return interpolateSeries(distancesM, elapsedS, distanceM);
+}
+
+export function getArrivalMs({ startMs, timeline }: Schedule, distanceM: number): number {
+  // Whole minutes, so that a displayed arrival is the start plus the displayed duration.
+  return startMs + Math.round(getElapsedS(timeline, distanceM) / 60) * MINUTE_MS;
 }

@@ -1,3 +1,5 @@
+import type { Coordinate } from './geometry';
+
 export type WeatherSymbol =
   'clear' | 'partly_cloudy' | 'cloudy' | 'fog' | 'drizzle' | 'rain' | 'snow' | 'thunder';
 
@@ -11,4 +13,12 @@ export interface ForecastHour {
   precipMm: number | null;
   symbol: WeatherSymbol;
   isDay: boolean;
+}
+
+/** The cached hourly series of one sample location. lat and lon are rounded as in its request. */
+export interface WeatherSample extends Coordinate {
+  pointIndex: number;
+  fetchedAt: string;
+  expiresAt: string;
+  forecastHours: ForecastHour[];
 }
