@@ -1,3 +1,35 @@
 import type { Translation } from '../en';
 
-export const stages: Translation['stages'] = {};
+export const stages: Translation['stages'] = {
+  title: 'Etapas',
+  numberedName: 'Etapa {{number}}',
+  standaloneName: 'Etapa {{number}} de {{routeName}}',
+  estimatedTime: 'Tiempo estimado',
+  plannedRoute: 'Ruta planificada',
+  notInTotals: 'Fuera del total',
+  selectHint: 'Muestra la etapa en el mapa',
+  menu: 'Opciones de {{name}}',
+  showAll: 'Ver las {{total}} etapas',
+  search: 'Buscar etapas',
+  noMatchTitle: 'Ninguna etapa coincide',
+  noMatchMessage: 'Prueba con otro nombre o con un número de etapa.',
+  rename: 'Cambiar nombre',
+  renameTitle: 'Cambiar nombre',
+  nameLabel: 'Nombre de la etapa',
+  renamed: 'Nombre de la etapa cambiado',
+  include: 'Incluir en el total',
+  includeHint: 'Distancia, subida, perfil y plan',
+  onlyIncludedHint: 'Debe contar al menos una etapa',
+  included: 'Etapa incluida en el total',
+  excluded: 'Etapa fuera del total',
+  export: 'Exportar etapa',
+  saveAsRoute: 'Guardar como ruta nueva',
+  savedAsRoute: 'Etapa guardada como ruta nueva',
+  open: 'Abrir',
+  delete: 'Eliminar etapa',
+  deleteTitle: '¿Eliminar esta etapa?',
+  deleteMessage: '«{{name}}» se quitará de la ruta. Los puntos de interés se conservan.',
+  deleteOnlyIncludedMessage:
+    '«{{name}}» se quitará de la ruta. Es la única etapa del total, así que en su lugar contará el resto de la ruta.',
+  deleted: 'Etapa eliminada',
+};

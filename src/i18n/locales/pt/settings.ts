@@ -28,7 +28,7 @@ export const settings: Translation['settings'] = {
     title: 'Privacidade',
     weatherTitle: 'Fonte da previsão',
     weatherNote:
-      'As coordenadas da rota são enviadas ao serviço de previsão Open-Meteo somente quando a camada Tempo está ativada.',
+      'As coordenadas da rota são enviadas ao serviço de previsão Open-Meteo somente quando a camada Clima está ativada.',
     accountTitle: 'Sem conta nem rastreamento',
     accountNote:
       'Os servidores de mapas veem seu endereço IP e a área que você consulta. Seus arquivos ficam neste celular.',

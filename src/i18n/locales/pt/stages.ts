@@ -1,3 +1,35 @@
 import type { Translation } from '../en';
 
-export const stages: Translation['stages'] = {};
+export const stages: Translation['stages'] = {
+  title: 'Etapas',
+  numberedName: 'Etapa {{number}}',
+  standaloneName: 'Etapa {{number}} de {{routeName}}',
+  estimatedTime: 'Tempo estimado',
+  plannedRoute: 'Rota planejada',
+  notInTotals: 'Fora do total',
+  selectHint: 'Mostra a etapa no mapa',
+  menu: 'Opções de {{name}}',
+  showAll: 'Ver as {{total}} etapas',
+  search: 'Buscar etapas',
+  noMatchTitle: 'Nenhuma etapa encontrada',
+  noMatchMessage: 'Tente outro nome ou o número de uma etapa.',
+  rename: 'Renomear',
+  renameTitle: 'Renomear etapa',
+  nameLabel: 'Nome da etapa',
+  renamed: 'Etapa renomeada',
+  include: 'Incluir no total',
+  includeHint: 'Distância, subida, perfil e plano',
+  onlyIncludedHint: 'Pelo menos uma etapa precisa contar',
+  included: 'Etapa incluída no total',
+  excluded: 'Etapa fora do total',
+  export: 'Exportar etapa',
+  saveAsRoute: 'Salvar como nova rota',
+  savedAsRoute: 'Etapa salva como nova rota',
+  open: 'Abrir',
+  delete: 'Excluir etapa',
+  deleteTitle: 'Excluir esta etapa?',
+  deleteMessage: '“{{name}}” será removida da rota. Os pontos de interesse são mantidos.',
+  deleteOnlyIncludedMessage:
+    '“{{name}}” será removida da rota. Como é a única etapa no total, o restante da rota passará a contar.',
+  deleted: 'Etapa excluída',
+};
