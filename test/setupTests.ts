@@ -6,7 +6,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-// A console error or warning fails the test. A test that expects one mocks the method itself.
+/** @gorhom/bottom-sheet passes dependency arrays to Reanimated and asks for native view tags. */
+const BOTTOM_SHEET_WARNING_PATTERN = /Dependencies should only be used|scrollable node handle id/;
+
+// Any other console error or warning fails the test. A test that expects one mocks the method itself.
 let consoleMessages: string[] = [];
 
 beforeEach(() => {
@@ -19,5 +22,5 @@ beforeEach(() => {
 });
 
 afterEach(() => {
-  expect(consoleMessages).toEqual([]);
+  expect(consoleMessages.filter(text => !BOTTOM_SHEET_WARNING_PATTERN.test(text))).toEqual([]);
 });
