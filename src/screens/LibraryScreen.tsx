@@ -1,22 +1,38 @@
 import type { ReactElement } from 'react';
-import { AppBar } from '../components/common/AppBar';
-import { ListRow } from '../components/common/ListRow';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/common/Screen';
+import { StateMessage } from '../components/common/StateMessage';
+import { EmptyLibrary } from '../components/library/EmptyLibrary';
+import { LibraryAppBar } from '../components/library/LibraryAppBar';
+import { LibrarySkeleton } from '../components/library/LibrarySkeleton';
+import { PopulatedLibrary } from '../components/library/PopulatedLibrary';
 import { useRoutesQuery } from '../hooks/queries/useRoutesQuery';
-import type { ScreenProps } from '../navigation/screenParams';
 
-export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
-  const { data: routes } = useRoutesQuery();
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: routes, status, refetch } = useRoutesQuery();
+
+  if (status === 'success' && routes.length > 0) {
+    return (
+      <Screen>
+        <PopulatedLibrary routes={routes} />
+      </Screen>
+    );
+  }
   return (
     <Screen>
-      <AppBar />
-      {routes?.map(({ id, name }) => (
-        <ListRow
-          key={id}
-          title={name}
-          onPress={() => navigation.navigate('RouteMap', { routeId: id })}
+      <LibraryAppBar />
+      {status === 'pending' && <LibrarySkeleton />}
+      {status === 'success' && <EmptyLibrary />}
+      {status === 'error' && (
+        <StateMessage
+          icon="mdi:database-alert-outline"
+          tone="error"
+          title={t('library.loadErrorTitle')}
+          message={t('library.loadErrorMessage')}
+          action={{ label: t('common.retry'), onPress: refetch }}
         />
-      ))}
+      )}
     </Screen>
   );
 }

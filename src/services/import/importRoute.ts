@@ -1,10 +1,7 @@
-import { MAX_FILE_SIZE_BYTES } from '../../constants/limits';
 import { selectRouteBySha256 } from '../../database/routeRepository';
-import { isSupportedFileName } from '../../formats/fileNames';
 import { ImportError } from '../../formats/ImportError';
 import { parseRouteFile, type FallbackNames } from '../../formats/parseRouteFile';
 import type { ExternalFile } from '../../platform/fileExchange';
-import type { FileSystem } from '../../platform/FileSystem';
 import type { StorageAdapters } from '../../platform/PlatformAdapters';
 import type { ImportWarnings } from '../../types/parsedRoute';
 import type { Route } from '../../types/route';
@@ -12,6 +9,7 @@ import { throwIfAborted } from '../../utils/CancellationError';
 import { createRoute } from '../createRoute';
 import { withTemporaryPath } from '../storage/paths';
 import { readBinaryFile } from '../storage/readBinaryFile';
+import { copyExternalFile } from './externalFiles';
 
 export interface ImportProgress {
   phase: 'reading' | 'parsing' | 'saving';
@@ -37,6 +35,7 @@ export async function importRoute(
   file: ExternalFile,
   options: ImportOptions,
 ): Promise<ImportResult> {
+  throwIfAborted(options.signal);
   try {
     return await withTemporaryPath(adapters.fileSystem, async path => {
       await copyExternalFile(adapters.fileSystem, file, path);
@@ -45,28 +44,6 @@ export async function importRoute(
   } catch (error) {
     throwIfAborted(options.signal);
     throw error instanceof ImportError ? error : new ImportError('storageFailure', error);
-  }
-}
-
-async function copyExternalFile(
-  fileSystem: FileSystem,
-  file: ExternalFile,
-  destination: string,
-): Promise<void> {
-  if (!isSupportedFileName(file.name)) {
-    throw new ImportError('unsupportedExtension');
-  }
-  if (file.path.startsWith(`${fileSystem.dataDirectory}/`)) {
-    throw new ImportError('inaccessibleFile');
-  }
-  assertSizeLimit(file.sizeBytes ?? 0);
-  await fileSystem.copyFile(file.path, destination);
-  assertSizeLimit(await fileSystem.getSizeBytes(destination));
-}
-
-function assertSizeLimit(sizeBytes: number): void {
-  if (sizeBytes > MAX_FILE_SIZE_BYTES) {
-    throw new ImportError('fileTooLarge');
   }
 }
 

@@ -1,3 +1,64 @@
 import type { Translation } from '../en';
 
-export const library: Translation['library'] = {};
+export const library: Translation['library'] = {
+  import: 'Importar',
+  settings: 'Ajustes',
+  search: 'Buscar rutas',
+  sortBy: 'Ordenar por',
+  sortKeys: {
+    date: 'Fecha',
+    name: 'Nombre',
+    distance: 'Distancia',
+  },
+  sortHints: {
+    ascending: 'Ascendente. Actívalo para invertir el orden.',
+    descending: 'Descendente. Actívalo para invertir el orden.',
+  },
+  routeCount_one: '{{number}} ruta',
+  routeCount_other: '{{number}} rutas',
+  waypointCount_one: '{{number}} punto de interés',
+  waypointCount_other: '{{number}} puntos de interés',
+  gain: 'ascenso {{gain}}',
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  emptyTitle: 'Aún no hay rutas',
+  emptyMessage: 'Importa un archivo GPX, KML o KMZ, o compártelo con Crestline desde otra app.',
+  privacyNote: 'Sin cuenta. Tus rutas se quedan en este teléfono.',
+  noMatchTitle: 'Ninguna ruta coincide',
+  noMatchMessage:
+    'Ninguna ruta tiene «{{query}}» en su nombre. Revisa la ortografía o usa menos palabras.',
+  showAllRoutes: 'Ver todas las rutas',
+  loadErrorTitle: 'No se pudieron cargar tus rutas',
+  loadErrorMessage:
+    'No se ha borrado nada. Vuelve a intentarlo o reinicia Crestline si sigue pasando.',
+  select: 'Seleccionar',
+  selectRoutes: 'Seleccionar rutas',
+  selectAll: 'Todas',
+  deselectAll: 'Ninguna',
+  endSelection: 'Cancelar selección',
+  selectedCount_one: '{{number}} seleccionada',
+  selectedCount_other: '{{number}} seleccionadas',
+  actions: {
+    merge: 'Unir',
+    export: 'Exportar ZIP',
+    delete: 'Eliminar',
+  },
+  deleteTitle_one: '¿Eliminar esta ruta?',
+  deleteTitle_other: '¿Eliminar {{number}} rutas?',
+  deleteMessage_one: '«{{name}}» y tus cambios se eliminarán de Crestline. No se puede deshacer.',
+  deleteMessage_other:
+    'Estas rutas y tus cambios se eliminarán de Crestline. No se puede deshacer.',
+  deleted_one: 'Ruta eliminada',
+  deleted_other: '{{number}} rutas eliminadas',
+  merge: {
+    title: 'Unir {{number}} rutas',
+    nameLabel: 'Nombre de la nueva ruta',
+    defaultName: 'Ruta unida',
+    order: 'Orden',
+    moveUp: 'Subir {{name}}',
+    moveDown: 'Bajar {{name}}',
+    position: '{{name}} es ahora la número {{position}}',
+    summary: '{{distance}} en total · Estas rutas no cambian',
+    merged: 'Rutas unidas',
+  },
+};

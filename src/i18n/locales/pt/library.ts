@@ -1,3 +1,64 @@
 import type { Translation } from '../en';
 
-export const library: Translation['library'] = {};
+export const library: Translation['library'] = {
+  import: 'Importar',
+  settings: 'Configurações',
+  search: 'Buscar rotas',
+  sortBy: 'Ordenar por',
+  sortKeys: {
+    date: 'Data',
+    name: 'Nome',
+    distance: 'Distância',
+  },
+  sortHints: {
+    ascending: 'Crescente. Ative para inverter a ordem.',
+    descending: 'Decrescente. Ative para inverter a ordem.',
+  },
+  routeCount_one: '{{number}} rota',
+  routeCount_other: '{{number}} rotas',
+  waypointCount_one: '{{number}} ponto de interesse',
+  waypointCount_other: '{{number}} pontos de interesse',
+  gain: 'subida {{gain}}',
+  today: 'Hoje',
+  yesterday: 'Ontem',
+  emptyTitle: 'Nenhuma rota ainda',
+  emptyMessage:
+    'Importe um arquivo GPX, KML ou KMZ, ou compartilhe um com o Crestline por outro app.',
+  privacyNote: 'Sem conta. Suas rotas ficam neste celular.',
+  noMatchTitle: 'Nenhuma rota encontrada',
+  noMatchMessage: 'Nenhuma rota tem “{{query}}” no nome. Confira a grafia ou use menos palavras.',
+  showAllRoutes: 'Ver todas as rotas',
+  loadErrorTitle: 'Não foi possível carregar suas rotas',
+  loadErrorMessage: 'Nada foi excluído. Tente de novo ou reinicie o Crestline se isso continuar.',
+  select: 'Selecionar',
+  selectRoutes: 'Selecionar rotas',
+  selectAll: 'Todas',
+  deselectAll: 'Nenhuma',
+  endSelection: 'Cancelar seleção',
+  selectedCount_one: '{{number}} selecionada',
+  selectedCount_other: '{{number}} selecionadas',
+  actions: {
+    merge: 'Unir',
+    export: 'Exportar ZIP',
+    delete: 'Excluir',
+  },
+  deleteTitle_one: 'Excluir esta rota?',
+  deleteTitle_other: 'Excluir {{number}} rotas?',
+  deleteMessage_one:
+    '“{{name}}” e suas alterações serão removidas do Crestline. Não é possível desfazer.',
+  deleteMessage_other:
+    'Estas rotas e suas alterações serão removidas do Crestline. Não é possível desfazer.',
+  deleted_one: 'Rota excluída',
+  deleted_other: '{{number}} rotas excluídas',
+  merge: {
+    title: 'Unir {{number}} rotas',
+    nameLabel: 'Nome da nova rota',
+    defaultName: 'Rota unida',
+    order: 'Ordem',
+    moveUp: 'Mover {{name}} para cima',
+    moveDown: 'Mover {{name}} para baixo',
+    position: '{{name}} agora é a número {{position}}',
+    summary: '{{distance}} no total · Estas rotas não mudam',
+    merged: 'Rotas unidas',
+  },
+};

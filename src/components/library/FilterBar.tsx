@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFormatter } from '../../context/SettingsContext';
+import { SORT_KEYS } from '../../hooks/library/sortRoutes';
+import { useColumnCount } from '../../hooks/library/useColumnCount';
+import type { RouteFilter } from '../../hooks/library/useRouteFilter';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { Chip } from '../common/Chip';
+import { SearchField } from '../common/SearchField';
+import { Text } from '../common/Text';
+
+const DIRECTION_ICONS = { ascending: 'arrow-up', descending: 'arrow-down' } as const;
+
+interface FilterBarProps {
+  filter: RouteFilter;
+}
+
+/** The search field, the sort chips and the number of routes shown. */
+export function FilterBar({ filter }: FilterBarProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const isWide = useColumnCount() > 1;
+  const { order } = filter;
+  const count = filter.visibleRoutes.length;
+
+  return (
+    <View style={[styles.bar, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View style={[styles.content, isWide && styles.wideContent]}>
+        <View style={isWide && styles.column}>
+          <SearchField
+            label={t('library.search')}
+            value={filter.query}
+            onChangeText={filter.setQuery}
+          />
+        </View>
+        <View style={[styles.sorting, isWide && styles.column]}>
+          <View role="radiogroup" aria-label={t('library.sortBy')} style={styles.chips}>
+            {SORT_KEYS.map(key => (
+              <Chip
+                key={key}
+                role="radio"
+                label={t(`library.sortKeys.${key}`)}
+                onPress={() => filter.selectSortKey(key)}
+                {...(key === order.key && {
+                  isSelected: true,
+                  trailingIcon: DIRECTION_ICONS[order.direction],
+                  accessibilityHint: t(`library.sortHints.${order.direction}`),
+                })}
+              />
+            ))}
+          </View>
+          <Text aria-live="polite" variant="footnote" color="onSurfaceVariant" style={styles.count}>
+            {t('library.routeCount', { count, number: formatNumber(count) })}
+          </Text>
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  bar: { borderBottomWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
+  content: { rowGap: 6, columnGap: 8, paddingHorizontal: 12, paddingTop: 12, paddingBottom: 8 },
+  wideContent: { flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
+  column: { flex: 1 },
+  sorting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  chips: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  count: { paddingLeft: 4 },
+}));

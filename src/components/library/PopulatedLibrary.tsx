@@ -1,0 +1,104 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useRouteFilter } from '../../hooks/library/useRouteFilter';
+import { useRouteSelection } from '../../hooks/library/useRouteSelection';
+import { useSnackbarOffset } from '../../hooks/useSnackbarOffset';
+import { useStackNavigation } from '../../navigation/screenParams';
+import type { Route } from '../../types/route';
+import { StateMessage } from '../common/StateMessage';
+import { DeleteRoutesDialog } from './DeleteRoutesDialog';
+import { FilterBar } from './FilterBar';
+import { ImportButton } from './ImportButton';
+import { LibraryAppBar } from './LibraryAppBar';
+import { RouteList } from './RouteList';
+import { SelectionAppBar } from './SelectionAppBar';
+import { SelectionToolbar, type RoutesAction } from './SelectionToolbar';
+
+interface PopulatedLibraryProps {
+  routes: Route[];
+}
+
+export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const filter = useRouteFilter(routes);
+  const selection = useRouteSelection(routes);
+  const { selectedIds, selectedRoutes, endSelection } = selection;
+  const [modal, setModal] = useState<{ action: RoutesAction; routes: Route[] } | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useSnackbarOffset(footerHeight);
+
+  const handleOpen = useCallback(
+    (route: Route) => {
+      Keyboard.dismiss();
+      navigation.navigate('RouteMap', { routeId: route.id });
+    },
+    [navigation],
+  );
+  const handleDelete = useCallback(
+    (route: Route) => setModal({ action: 'delete', routes: [route] }),
+    [],
+  );
+
+  function closeModal(): void {
+    setModal(null);
+  }
+
+  return (
+    <>
+      {selectedIds ? (
+        <SelectionAppBar selection={selection} visibleRoutes={filter.visibleRoutes} />
+      ) : (
+        <LibraryAppBar onStartSelection={selection.startEmptySelection} />
+      )}
+      <FilterBar filter={filter} />
+      <View style={styles.fill}>
+        {filter.visibleRoutes.length > 0 ? (
+          <RouteList
+            filter={filter}
+            selectedIds={selectedIds}
+            bottomInset={footerHeight}
+            onOpen={handleOpen}
+            onToggleSelection={selection.toggleRoute}
+            onDelete={handleDelete}
+          />
+        ) : (
+          <View style={[styles.fill, { paddingBottom: footerHeight }]}>
+            <StateMessage
+              icon="search"
+              title={t('library.noMatchTitle')}
+              message={t('library.noMatchMessage', { query: filter.query.trim() })}
+              action={{
+                label: t('library.showAllRoutes'),
+                variant: 'text',
+                onPress: () => filter.setQuery(''),
+              }}
+            />
+          </View>
+        )}
+        <View
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={styles.footer}
+        >
+          {selectedIds ? (
+            <SelectionToolbar
+              selectedCount={selectedRoutes.length}
+              onAction={action => setModal({ action, routes: selectedRoutes })}
+            />
+          ) : (
+            <ImportButton />
+          )}
+        </View>
+      </View>
+      {modal?.action === 'delete' && (
+        <DeleteRoutesDialog routes={modal.routes} onClose={closeModal} onDeleted={endSelection} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatter } from '../../context/SettingsContext';
+import type { RouteSelection } from '../../hooks/library/useRouteSelection';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import type { Route } from '../../types/route';
+import { AppBar } from '../common/AppBar';
+import { IconButton } from '../common/IconButton';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+
+interface SelectionAppBarProps {
+  selection: RouteSelection;
+  /** The routes that "Select all" adds: those that match the search. */
+  visibleRoutes: Route[];
+}
+
+export function SelectionAppBar({ selection, visibleRoutes }: SelectionAppBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatter();
+  const count = selection.selectedRoutes.length;
+  const title = t('library.selectedCount', { count, number: formatNumber(count) });
+  const isAllSelected =
+    count > 0 && visibleRoutes.every(({ id }) => selection.selectedIds?.has(id));
+  useAnnouncement(title);
+
+  return (
+    <AppBar
+      title={
+        <View style={styles.title}>
+          <IconButton
+            icon="close"
+            color="onAppBar"
+            label={t('library.endSelection')}
+            onPress={selection.endSelection}
+          />
+          <Text
+            role="heading"
+            variant="headline"
+            color="onAppBar"
+            numberOfLines={1}
+            style={styles.count}
+          >
+            {title}
+          </Text>
+        </View>
+      }
+      actions={
+        <Touchable
+          onPress={() =>
+            isAllSelected ? selection.startEmptySelection() : selection.selectRoutes(visibleRoutes)
+          }
+          style={styles.action}
+        >
+          <Text variant="bodyStrong" color="onAppBar">
+            {t(isAllSelected ? 'library.deselectAll' : 'library.selectAll')}
+          </Text>
+        </Touchable>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center' },
+  count: { flex: 1 },
+  action: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 8 },
+});
