@@ -1,9 +1,15 @@
-/**
- * @format
- */
-
+// Provides crypto.getRandomValues, which uuid needs and Hermes lacks.
+import 'react-native-get-random-values';
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
-import App from './App';
+import { App } from './App';
 import { name as appName } from './app.json';
+import { createNativeAdapters } from './src/platform/native/createNativeAdapters';
 
-AppRegistry.registerComponent(appName, () => App);
+const adapters = createNativeAdapters();
+
+function Root() {
+  return createElement(App, { adapters });
+}
+
+AppRegistry.registerComponent(appName, () => Root);
