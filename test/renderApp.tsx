@@ -1,7 +1,8 @@
-import { configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, configure, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { readdirSync } from 'node:fs';
 import { App } from '../App';
 import { importContent } from '../dev/standIns/importContent';
+import { installBackButton } from '../dev/standIns/installBackButton';
 import { createTestAdapters, type TestAdapters } from './createTestAdapters';
 
 // Jest lays nothing out, so FlashList would measure a zero-height window and render no rows.
@@ -13,6 +14,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 15_000 });
+const dispatchBackPress = installBackButton();
 
 beforeEach(() => {
   // The real services finish on their own timers, and tests await the result on screen.
@@ -72,4 +74,9 @@ export async function fillField(label: string, text: string) {
 /** Waits for the Figure with this label to show `value`. */
 export async function expectFigure(label: string, value: string) {
   await waitFor(() => expect(screen.getByLabelText(`${label}: ${value}`)).toBeOnTheScreen());
+}
+
+/** Presses Android's back button. */
+export async function pressBackButton() {
+  await act(async () => dispatchBackPress());
 }
