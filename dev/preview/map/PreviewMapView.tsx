@@ -84,7 +84,7 @@ function StyledMap(props: StyledMapProps): ReactElement {
           ))}
           {cursor && <PreviewCursor map={loadedMap} cursor={cursor} />}
           {markers.map(marker => (
-            <PreviewMarker key={marker.id} map={loadedMap} marker={marker} />
+            <PreviewMarker key={`${marker.id}-${marker.anchor}`} map={loadedMap} marker={marker} />
           ))}
         </>
       )}

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { listMapCredits } from '../../map/mapStyles';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { MapStyleId } from '../../types/settings';
@@ -20,6 +21,7 @@ interface MapAttributionProps {
 /** Names the sources of the style's data, and opens a sheet with their licence links. */
 export function MapAttribution({ styleId }: MapAttributionProps): ReactElement {
   const { t } = useTranslation();
+  const openUrl = useOpenUrl();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const credits = listMapCredits(styleId);
 
@@ -38,7 +40,7 @@ export function MapAttribution({ styleId }: MapAttributionProps): ReactElement {
                 title={`© ${name}`}
                 subtitle={url}
                 trailing={<Icon name="open-outline" size={18} color="onSurfaceVariant" />}
-                onPress={() => Linking.openURL(url)}
+                onPress={() => openUrl(url)}
               />
             ))}
           </Card>
