@@ -69,7 +69,11 @@ export function SegmentGroupList({
         )}
       </Card>
       {isFullListOpen && (
-        <Sheet title={t('stages.title')} isFullHeight onClose={() => setIsFullListOpen(false)}>
+        <Sheet
+          title={t('stages.title')}
+          hasVirtualizedList
+          onClose={() => setIsFullListOpen(false)}
+        >
           <SegmentGroupSearch groups={groups} renderRow={renderRow} />
         </Sheet>
       )}

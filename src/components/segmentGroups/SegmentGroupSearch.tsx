@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { SegmentGroup } from '../../services/segmentGroupSummaries';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { createSearchMatcher } from '../../utils/searchText';
@@ -14,10 +14,11 @@ interface SegmentGroupSearchProps {
   renderRow: (group: SegmentGroup) => ReactElement;
 }
 
-/** A virtualized list of every group, filtered by name or number. It fills its parent. */
+/** A virtualized list of every group, filtered by name or number. */
 export function SegmentGroupSearch({ groups, renderRow }: SegmentGroupSearchProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matchingGroups = useMemo(() => {
@@ -26,7 +27,7 @@ export function SegmentGroupSearch({ groups, renderRow }: SegmentGroupSearchProp
   }, [groups, deferredQuery, t]);
 
   return (
-    <>
+    <View style={[styles.container, { height }]}>
       <View style={styles.search}>
         <SearchField label={t('stages.search')} value={query} onChangeText={setQuery} />
       </View>
@@ -47,11 +48,13 @@ export function SegmentGroupSearch({ groups, renderRow }: SegmentGroupSearchProp
           keyboardDismissMode="on-drag"
         />
       )}
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  // Shrinks from the window's height to the sheet's maximum, so filtering never moves the field.
+  container: { flexShrink: 1 },
   search: { paddingHorizontal: 16, paddingBottom: 12 },
   row: { borderTopWidth: 1, borderColor: colors.outline, paddingLeft: 2, paddingRight: 8 },
 }));
