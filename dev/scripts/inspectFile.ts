@@ -2,6 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { ImportError } from '../../src/formats/ImportError';
 import { en } from '../../src/i18n/locales/en';
+import { findClimbs } from '../../src/planning/findClimbs';
+import { getPace } from '../../src/planning/pace';
+import { resampleProfile } from '../../src/planning/resampleProfile';
+import { buildTimeline } from '../../src/planning/timeline';
 import type { RouteDetail } from '../../src/types/route';
 import { createMemoryStorage, type MemoryStorage } from '../standIns/createMemoryStorage';
 import { importContent } from '../standIns/importContent';
@@ -34,8 +38,15 @@ export async function inspectFile(
   }
 }
 
-async function describeRoute({ route, segments, waypoints }: RouteDetail): Promise<Inspection> {
+async function describeRoute({
+  route,
+  segments,
+  waypoints,
+  path,
+}: RouteDetail): Promise<Inspection> {
   const { distanceM, durationS, gainM, lossM, minEleM, maxEleM } = route.stats;
+  const profile = await resampleProfile(path);
+  const timeline = await buildTimeline(profile, getPace(route.activityHint, {}));
   return {
     segmentCount: segments.length,
     pointCount: route.pointCount,
@@ -48,6 +59,8 @@ async function describeRoute({ route, segments, waypoints }: RouteDetail): Promi
     maxEleM,
     name: route.name,
     waypointNames: waypoints.map(waypoint => waypoint.name),
+    estimatedDurationS: Math.round(timeline.durationS),
+    climbCount: (await findClimbs(profile)).length,
   };
 }
 
