@@ -7,6 +7,6 @@ export function formatDegrees(degrees: number): string {
 
 /** Accepts a decimal comma, a typographic minus and a degree sign. Returns NaN for other text. */
 export function parseDegrees(text: string): number {
-  const normalized = text.replace(',', '.').replace(/[−–]/, '-').replace('°', '').trim();
+  const normalized = text.replace(',', '.').replace(/[−–]/, '-').trim().replace(/°$/, '');
   return DECIMAL_PATTERN.test(normalized) ? Number(normalized) : NaN;
 }
