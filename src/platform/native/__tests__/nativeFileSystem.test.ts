@@ -1,11 +1,12 @@
 import RNFS from 'react-native-fs';
+import { StorageFullError } from '../../StorageFullError';
 import { nativeFileSystem } from '../nativeFileSystem';
 
 jest.mock('react-native-fs', () => ({
   DocumentDirectoryPath: '/app/Documents',
   CachesDirectoryPath: '/app/Caches',
   appendFile: jest.fn(),
-  copyFile: jest.fn(),
+  copyFile: jest.fn(async () => undefined),
   exists: jest.fn(async path => path === '/present'),
   hash: jest.fn(),
   mkdir: jest.fn(),
@@ -48,6 +49,21 @@ it('appends base64 without encoding it again', async () => {
 it('copies a content URI without decoding it', async () => {
   await nativeFileSystem.copyFile('content://downloads/msf%3A12', '/copy');
   expect(RNFS.copyFile).toHaveBeenCalledWith('content://downloads/msf%3A12', '/copy');
+});
+
+it.each([
+  ['EUNSPECIFIED', 'write failed: ENOSPC (No space left on device)'],
+  ['ENSCOCOAERRORDOMAIN640', 'No hay espacio suficiente.'],
+  ['ENSPOSIXERRORDOMAIN28', 'No space left on device'],
+])('reports a copy that fails with %s "%s" as full storage', async (code, message) => {
+  jest.mocked(RNFS.copyFile).mockRejectedValueOnce({ code, message });
+  await expect(nativeFileSystem.copyFile('/source', '/copy')).rejects.toThrow(StorageFullError);
+});
+
+it('passes any other copy error on', async () => {
+  const error = { code: 'ENOENT', message: 'ENOENT: no such file or directory' };
+  jest.mocked(RNFS.copyFile).mockRejectedValueOnce(error);
+  await expect(nativeFileSystem.copyFile('/source', '/copy')).rejects.toBe(error);
 });
 
 it('moves from the source to the destination', async () => {
