@@ -75,7 +75,7 @@ export function ImportFlow(): ReactElement | null {
       title={t('importing.resultsTitle', { savedCount, fileCount: results.length })}
       onClose={openLibrary}
       footer={<Button label={t('importing.done')} onPress={openLibrary} />}
-      isFullHeight
+      hasVirtualizedList
     >
       <ImportResultList
         results={results}

@@ -4,7 +4,7 @@ import { Card } from '../common/Card';
 
 interface CardListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'data' | 'keyExtractor' | 'ListHeaderComponent'
+  'data' | 'keyExtractor' | 'ListHeaderComponent' | 'ListFooterComponent'
 > {
   renderItem: ListRenderItem<Item>;
 }

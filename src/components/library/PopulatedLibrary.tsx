@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useRouteFilter } from '../../hooks/library/useRouteFilter';
 import { useRouteSelection } from '../../hooks/library/useRouteSelection';
+import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSnackbarOffset } from '../../hooks/useSnackbarOffset';
 import { useStackNavigation } from '../../navigation/screenParams';
 import type { Route } from '../../types/route';
 import { StateMessage } from '../common/StateMessage';
+import { ArchiveExportSheet } from '../export/ArchiveExportSheet';
 import { DeleteRoutesDialog } from './DeleteRoutesDialog';
 import { FilterBar } from './FilterBar';
 import { ImportButton } from './ImportButton';
 import { LibraryAppBar } from './LibraryAppBar';
+import { MergeSheet } from './MergeSheet';
 import { RouteList } from './RouteList';
 import { SelectionAppBar } from './SelectionAppBar';
 import { SelectionToolbar, type RoutesAction } from './SelectionToolbar';
@@ -26,7 +29,7 @@ export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElemen
   const selection = useRouteSelection(routes);
   const { selectedIds, selectedRoutes, endSelection } = selection;
   const [modal, setModal] = useState<{ action: RoutesAction; routes: Route[] } | null>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [{ height: footerHeight }, handleFooterLayout] = useLayoutSize({ width: 0, height: 0 });
   useSnackbarOffset(footerHeight);
 
   const handleOpen = useCallback(
@@ -43,6 +46,12 @@ export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElemen
 
   function closeModal(): void {
     setModal(null);
+  }
+
+  function handleMerged(route: Route): void {
+    closeModal();
+    endSelection();
+    handleOpen(route);
   }
 
   return (
@@ -77,10 +86,7 @@ export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElemen
             />
           </View>
         )}
-        <View
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          style={styles.footer}
-        >
+        <View onLayout={handleFooterLayout} style={styles.footer}>
           {selectedIds ? (
             <SelectionToolbar
               selectedCount={selectedRoutes.length}
@@ -93,6 +99,12 @@ export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElemen
       </View>
       {modal?.action === 'delete' && (
         <DeleteRoutesDialog routes={modal.routes} onClose={closeModal} onDeleted={endSelection} />
+      )}
+      {modal?.action === 'merge' && (
+        <MergeSheet routes={modal.routes} onClose={closeModal} onMerged={handleMerged} />
+      )}
+      {modal?.action === 'export' && (
+        <ArchiveExportSheet routes={modal.routes} onClose={closeModal} />
       )}
     </>
   );

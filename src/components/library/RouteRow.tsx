@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AccessibilityActionEvent } from 'react-native';
-// With React Native's Pressable, a swipe would also press the row.
+import { View, type AccessibilityActionEvent } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useRouteLabels } from '../../hooks/library/useRouteLabels';
@@ -26,6 +25,10 @@ interface RouteRowProps extends RouteRowHandlers {
   onSwipedChange: (routeId: string, isSwiped: boolean) => void;
 }
 
+/**
+ * Uses gesture-handler's Pressable, which a swipe cancels. Its native button ignores aria props and
+ * custom actions, so the View inside it is the accessibility element.
+ */
 export const RouteRow = memo(function RouteRow({
   route,
   isSelecting,
@@ -57,6 +60,8 @@ export const RouteRow = memo(function RouteRow({
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     switch (nativeEvent.actionName) {
+      case 'activate':
+        return handlePress();
       case 'select':
         return onToggleSelection(route);
       case 'delete':
@@ -64,10 +69,13 @@ export const RouteRow = memo(function RouteRow({
     }
   }
 
-  const accessibilityActions = [
-    { name: 'select', label: t('library.select') },
-    { name: 'delete', label: t('common.delete') },
-  ];
+  const accessibilityActions = isSelecting
+    ? [{ name: 'activate', label: t(isSelected ? 'library.deselect' : 'library.select') }]
+    : [
+        { name: 'activate', label: t('library.open') },
+        { name: 'select', label: t('library.select') },
+        { name: 'delete', label: t('common.delete') },
+      ];
   const checkbox = isSelected ? (
     <Icon name="checkmark-circle" size={24} color="accentLine" />
   ) : (
@@ -86,26 +94,33 @@ export const RouteRow = memo(function RouteRow({
       onDelete={() => onDelete(route)}
     >
       <Pressable
-        role={isSelecting ? 'checkbox' : 'button'}
-        aria-label={accessibilityLabel}
-        aria-checked={isSelecting ? isSelected : undefined}
-        accessibilityActions={isSelecting ? [] : accessibilityActions}
-        onAccessibilityAction={handleAccessibilityAction}
+        role="none"
+        accessible={false}
+        importantForAccessibility="no"
         onPress={handlePress}
         onLongPress={handleLongPress}
-        style={({ pressed }) => [
-          styles.card,
-          isSelected && styles.selected,
-          pressed && styles.pressed,
-        ]}
+        style={styles.pressable}
       >
-        <RouteSummary route={route} trailing={isSelecting ? checkbox : chevron} />
+        {({ pressed }) => (
+          <View
+            accessible
+            role={isSelecting ? 'checkbox' : 'button'}
+            aria-label={accessibilityLabel}
+            aria-checked={isSelecting ? isSelected : undefined}
+            accessibilityActions={accessibilityActions}
+            onAccessibilityAction={handleAccessibilityAction}
+            style={[styles.card, isSelected && styles.selected, pressed && styles.pressed]}
+          >
+            <RouteSummary route={route} trailing={isSelecting ? checkbox : chevron} />
+          </View>
+        )}
       </Pressable>
     </SwipeToDelete>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  pressable: { flexGrow: 1 },
   card: {
     flexGrow: 1,
     justifyContent: 'center',

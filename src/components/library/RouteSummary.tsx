@@ -31,10 +31,10 @@ export function RouteSummary({ route, trailing }: RouteSummaryProps): ReactEleme
         </Text>
         <View style={styles.statistics}>
           {route.pointCount === 0 ? (
-            <Statistic icon="mdi:map-marker-outline" value={labels.waypointCount} />
+            <Statistic icon="mdi:map-marker-outline" value={labels.extent} />
           ) : (
             <>
-              <Statistic icon={ACTIVITY_ICONS[route.activityHint]} value={labels.distance} />
+              <Statistic icon={ACTIVITY_ICONS[route.activityHint]} value={labels.extent} />
               <Statistic icon="mdi:arrow-top-right" value={labels.gain} />
             </>
           )}

@@ -4,9 +4,9 @@ import type { Route } from '../../types/route';
 import { useImportDateText } from './useImportDateText';
 
 interface RouteLabels {
-  distance: string;
+  /** The distance, or the waypoint count of a route without lines. */
+  extent: string;
   gain: string;
-  waypointCount: string;
   format: string;
   importDate: string;
   /** The whole card, for screen readers. */
@@ -19,19 +19,19 @@ export function useRouteLabels(route: Route): RouteLabels {
   const importDate = useImportDateText(route.importedAt);
   const { distanceM, gainM, hasElevation } = route.stats;
 
-  const distance = formatDistance(distanceM);
+  const count = route.waypointCount;
+  const extent =
+    route.pointCount > 0
+      ? formatDistance(distanceM)
+      : t('library.waypointCount', { count, number: formatNumber(count) });
   const gain = formatElevation(hasElevation ? gainM : null);
-  const waypointCount = t('library.waypointCount', {
-    count: route.waypointCount,
-    number: formatNumber(route.waypointCount),
-  });
   const format = route.sourceFormat.toUpperCase();
   const accessibilityLabel = [
     route.name,
-    route.pointCount === 0 ? waypointCount : distance,
+    extent,
     ...(hasElevation ? [t('library.gain', { gain })] : []),
     format,
     importDate,
   ].join(', ');
-  return { distance, gain, waypointCount, format, importDate, accessibilityLabel };
+  return { extent, gain, format, importDate, accessibilityLabel };
 }

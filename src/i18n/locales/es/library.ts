@@ -31,6 +31,8 @@ export const library: Translation['library'] = {
   loadErrorTitle: 'No se pudieron cargar tus rutas',
   loadErrorMessage:
     'No se ha borrado nada. Vuelve a intentarlo o reinicia Crestline si sigue pasando.',
+  open: 'Abrir',
+  deselect: 'Deseleccionar',
   select: 'Seleccionar',
   selectRoutes: 'Seleccionar rutas',
   selectAll: 'Todas',
