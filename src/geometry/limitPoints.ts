@@ -63,9 +63,10 @@ export async function limitPoints(
   for (let gap = gaps.pop(); gap && keptCount < targetCount; gap = gaps.pop()) {
     const { segmentIndex, startIndex, endIndex, farthest } = gap;
     keptIndexes[segmentIndex].push(farthest.index);
+    keptCount++;
     await addGap(segmentIndex, startIndex, farthest.index);
     await addGap(segmentIndex, farthest.index, endIndex);
-    onProgress?.(++keptCount / targetCount);
+    onProgress?.(keptCount / targetCount);
   }
 
   return segments.map((segment, segmentIndex) => ({

@@ -2,7 +2,7 @@ import { MAX_ROUTE_NAME_LENGTH } from '../constants/limits';
 import type { StorageAdapters } from '../platform/PlatformAdapters';
 import type { Route, RouteDetail } from '../types/route';
 import { truncateText } from '../utils/truncateText';
-import { createRoute } from './createRoute';
+import { createRoute, type RouteDraft } from './createRoute';
 import { getOriginalPath, withTemporaryPath } from './storage/paths';
 
 /** Stores a copy of the route with its own copy of the original, or stores nothing. */
@@ -12,7 +12,7 @@ export function duplicateRoute(
   name: string,
 ): Promise<Route> {
   const { fileSystem } = adapters;
-  const draft = {
+  const draft: RouteDraft = {
     name: truncateText(name, MAX_ROUTE_NAME_LENGTH).trimEnd(),
     sourceFormat: route.sourceFormat,
     activityHint: route.activityHint,

@@ -44,10 +44,7 @@ export function ExportSheet({
   const [options, setOptions] = useState<ExportOptions>({});
   const { summary, loadContent } = useExportContent(detail, segments, name, options);
   const fileExport = useFileExport(onClose);
-
-  // The name field is the only section while the keyboard is open, so it cannot be covered.
   const isKeyboardVisible = useIsKeyboardVisible();
-  const sectionStyle = isKeyboardVisible ? styles.hidden : styles.section;
   const { height } = useWindowDimensions();
   const hasActions = !isKeyboardVisible || height >= MIN_HEIGHT_FOR_KEYBOARD_ACTIONS;
 
@@ -71,7 +68,7 @@ export function ExportSheet({
       onClose={onClose}
       footer={hasActions && <ExportActions fileExport={fileExport} onExport={handleExport} />}
     >
-      <View style={sectionStyle}>
+      <View style={styles.section}>
         <FormatPicker selectedFormat={format} onSelect={setFormat} />
         {summary?.losesTimestampsInKml && (format === 'kml' || format === 'kmz') && (
           <Notice tone="warning" icon="time-outline" text={t('exporting.kmlDropsTimes')} />
@@ -85,7 +82,7 @@ export function ExportSheet({
         summary={summary}
         onChange={setFileName}
       />
-      <View style={sectionStyle}>
+      <View style={styles.section}>
         {summary && (
           <ExportOptionsCard
             summary={summary}
@@ -114,5 +111,4 @@ export function ExportSheet({
 
 const styles = StyleSheet.create({
   section: { gap: 8 },
-  hidden: { display: 'none' },
 });

@@ -1,4 +1,5 @@
-const MINUTE_MS = 60_000;
+import { MINUTE_MS } from '../../constants/time';
+
 const MINUTE_PREFIX_LENGTH = '2025-06-01T10:30:'.length;
 
 /**

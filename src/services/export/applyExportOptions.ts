@@ -1,5 +1,6 @@
 import { isRepeatOfTracks } from '../../geometry/isRepeatOfTracks';
 import { limitPoints } from '../../geometry/limitPoints';
+import { removeTimestamps } from '../../geometry/removeTimestamps';
 import type { ExportContent, ExportOptions } from '../../types/export';
 import type { SegmentDraft } from '../../types/route';
 import type { TaskOptions } from '../../types/task';
@@ -40,9 +41,4 @@ async function convertRoutesToTracks(segments: SegmentDraft[]): Promise<SegmentD
     await yieldIfDue();
   }
   return tracks;
-}
-
-function removeTimestamps(segment: SegmentDraft): SegmentDraft {
-  const time = new Float64Array(segment.points.time.length).fill(NaN);
-  return { ...segment, points: { ...segment.points, time } };
 }

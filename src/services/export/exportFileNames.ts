@@ -43,7 +43,8 @@ function buildStem(text: string): string {
   return truncateText(stem, maxLength).trimEnd() || FALLBACK_STEM;
 }
 
-/** Also removes leading dots, which would hide the file. */
+/** Also removes leading dots, which would hide the file. That can expose a reserved name. */
 function removeInvalidCharacters(name: string): string {
-  return sanitize(name.replace(UNSUPPORTED_CHARACTER, '')).replace(/^[. ]+/, '');
+  const sanitizedName = sanitize(name.replace(UNSUPPORTED_CHARACTER, ''));
+  return sanitize(sanitizedName.replace(/^[.\s]+/, ''));
 }

@@ -15,8 +15,8 @@ export const exporting: Translation['exporting'] = {
   adjustedName: 'O arquivo vai se chamar “{{fileName}}”',
   pointCount_one: '{{number}} ponto',
   pointCount_other: '{{number}} pontos',
-  waypointCount_one: '{{number}} waypoint',
-  waypointCount_other: '{{number}} waypoints',
+  waypointCount_one: '{{number}} ponto de interesse',
+  waypointCount_other: '{{number}} pontos de interesse',
   originalUnchanged: 'O original não muda',
   kmlDropsTimes:
     'Alguns pontos não têm horário, então este formato omite os horários da linha. O GPX os mantém.',
@@ -37,7 +37,7 @@ export const exporting: Translation['exporting'] = {
       title: 'Rotas planejadas como trilhas',
       hint: 'Omite as que repetem uma trilha',
     },
-    omitsWaypoints: { title: 'Omitir waypoints', hint: 'Exporta só a linha' },
+    omitsWaypoints: { title: 'Omitir pontos de interesse', hint: 'Exporta só a linha' },
     omitsTimestamps: {
       title: 'Omitir datas e horários',
       hint: 'Oculta quando e em que ritmo você foi',
