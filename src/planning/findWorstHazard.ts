@@ -1,5 +1,6 @@
 import type { ForecastHour } from '../types/weather';
 import type { LocationForecast } from './forecastLookup';
+import type { SampleLocation } from './listSampleLocations';
 
 /** The lower limit of Beaufort force 6. */
 const STRONG_WIND_MS = 10.8;
@@ -18,7 +19,7 @@ const HAZARD_RULES: { kind: HazardKind; isPresent: (hour: ForecastHour) => boole
 
 interface Hazard {
   kind: HazardKind;
-  distanceM: number;
+  location: SampleLocation;
 }
 
 /** Returns the worst kind of weather in the forecasts, where it first occurs. */
@@ -26,7 +27,7 @@ export function findWorstHazard(forecasts: LocationForecast[]): Hazard | null {
   for (const { kind, isPresent } of HAZARD_RULES) {
     const forecast = forecasts.find(({ hour }) => hour && isPresent(hour));
     if (forecast) {
-      return { kind, distanceM: forecast.location.distanceM };
+      return { kind, location: forecast.location };
     }
   }
   return null;

@@ -13,6 +13,7 @@ export interface SampleLocation extends Coordinate {
   /** An index into the path, or into the waypoints of a route that has no path. */
   pointIndex: number;
   distanceM: number;
+  endpoint: 'start' | 'finish' | null;
   /** The direction of travel, clockwise from north. */
   headingDeg: number | null;
   /** Set only for a route that has no path. */
@@ -30,7 +31,15 @@ export function listSampleLocations(path: RoutePath, waypoints: Waypoint[]): Sam
   return listFractions(Math.min(waypoints.length, MAX_SAMPLE_COUNT)).map(fraction => {
     const pointIndex = Math.round(fraction * (waypoints.length - 1));
     const { lat, lon, name } = waypoints[pointIndex];
-    return { lat, lon, pointIndex, distanceM: 0, headingDeg: null, waypointName: name };
+    return {
+      lat,
+      lon,
+      pointIndex,
+      distanceM: 0,
+      endpoint: null,
+      headingDeg: null,
+      waypointName: name,
+    };
   });
 }
 
@@ -46,9 +55,17 @@ function locateOnPath(path: RoutePath, distanceM: number): SampleLocation {
     ...interpolateCoordinate(path, distanceM, span),
     pointIndex,
     distanceM,
+    endpoint: getEndpoint(path, distanceM),
     headingDeg: computeHeadingDeg(path, distanceM, span),
     waypointName: null,
   };
+}
+
+function getEndpoint(path: RoutePath, distanceM: number): SampleLocation['endpoint'] {
+  if (distanceM === 0) {
+    return 'start';
+  }
+  return distanceM === path.distanceM ? 'finish' : null;
 }
 
 /** Looks ahead of distanceM, and behind it only where the span ends. */

@@ -5,10 +5,12 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useSettings } from '../../context/SettingsContext';
-import { useMapSelection } from '../../hooks/route/useMapSelection';
+import { useRoutePlan } from '../../hooks/plan/useRoutePlan';
+import { useMapSelection, type MapTarget } from '../../hooks/route/useMapSelection';
 import { useRouteSheet } from '../../hooks/route/useRouteSheet';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useSnackbarOffset } from '../../hooks/useSnackbarOffset';
+import { useRouteWeather } from '../../hooks/weather/useRouteWeather';
 import type { LineColoring } from '../../map/LineColoring';
 import { useStackNavigation } from '../../navigation/screenParams';
 import { createBlankWaypoint } from '../../services/waypointEdits';
@@ -16,14 +18,15 @@ import type { Coordinate } from '../../types/geometry';
 import type { RouteDetail, Waypoint } from '../../types/route';
 import { MapStyleSheet } from '../map/MapStyleSheet';
 import { RouteMap } from '../map/RouteMap';
+import { PlanPanel } from '../plan/PlanPanel';
 import { ElevationProfile } from '../profile/ElevationProfile';
 import { WaypointSheet } from '../waypoint/WaypointSheet';
+import { buildWeatherMarkers } from '../weather/buildWeatherMarkers';
 import { OverlayToolbar } from './OverlayToolbar';
 import { RouteAppBar } from './RouteAppBar';
 import { RouteBottomSheet } from './RouteBottomSheet';
 import { RouteSidePanel } from './RouteSidePanel';
-import { StatsCard } from './StatsCard';
-import { WaypointsOnlySummary } from './WaypointsOnlySummary';
+import { RouteSummary } from './RouteSummary';
 
 interface RouteOverviewProps {
   detail: RouteDetail;
@@ -38,10 +41,12 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sheet = useRouteSheet();
   const mapCursor = useSharedValue<Coordinate | null>(null);
-  const { selection, clearSelection } = useMapSelection(detail);
+  const { selection, selectTarget, clearSelection } = useMapSelection(detail);
+  const plan = useRoutePlan(detail);
+  const weather = useRouteWeather(detail, plan);
+  const planProps = { detail, plan, weather };
   const [styleId, setStyleId] = useState(useSettings().defaultMapStyle);
   const [lineColoring, setLineColoring] = useState<LineColoring>('plain');
-  const [isWeatherOn, setIsWeatherOn] = useState(false);
   const [isChoosingStyle, setIsChoosingStyle] = useState(false);
   const [openWaypoint, setOpenWaypoint] = useState<Waypoint | null>(null);
   const [toolbarSize, handleToolbarLayout] = useLayoutSize({ width: 0, height: 60 });
@@ -59,6 +64,11 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
     navigation.navigate('WaypointEditor', { routeId: route.id, styleId, waypoint });
   }
 
+  function handleSelectTarget(target: MapTarget): void {
+    sheet.setLevel(target.range && route.stats.hasElevation ? 'profile' : 'summary');
+    selectTarget(target);
+  }
+
   return (
     <>
       <RouteAppBar detail={detail} styleId={styleId} />
@@ -69,6 +79,7 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
             styleId={styleId}
             lineColoring={activeColoring}
             insets={{ top: toolbarSize.height, right: insets.right, bottom: sheet.mapInset }}
+            buildMarkers={viewport => buildWeatherMarkers(weather.forecasts, viewport)}
             cursor={mapCursor}
             focus={selection?.bounds}
             highlightedRange={selection?.range}
@@ -80,9 +91,9 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
           <OverlayToolbar
             hasElevation={route.stats.hasElevation}
             lineColoring={activeColoring}
-            isWeatherOn={isWeatherOn}
+            isWeatherOn={weather.status !== 'off'}
             onLineColoringChange={setLineColoring}
-            onWeatherChange={setIsWeatherOn}
+            onWeatherChange={weather.setIsOn}
             onMapStylePress={() => setIsChoosingStyle(true)}
             onLayout={handleToolbarLayout}
             style={{ left: 0, right: insets.right }}
@@ -90,13 +101,7 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
         </View>
         <RouteSheet
           sheet={sheet}
-          renderSummary={() =>
-            route.pointCount > 0 ? (
-              <StatsCard stats={route.stats} />
-            ) : (
-              <WaypointsOnlySummary waypointCount={route.waypointCount} />
-            )
-          }
+          renderSummary={showPlan => <RouteSummary {...planProps} onShowPlan={showPlan} />}
           profile={
             <ElevationProfile
               detail={detail}
@@ -105,7 +110,7 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
               isInView={sheet.sidePanelWidth !== null || sheet.level !== 'summary'}
             />
           }
-          plan={null}
+          plan={<PlanPanel {...planProps} onSelectTarget={handleSelectTarget} />}
         />
       </View>
       {isChoosingStyle && (

@@ -28,6 +28,8 @@ export function useMapSelection({ route: { editVersion } }: RouteDetail): MapSel
   const [selection, setSelection] = useState<MapSelection | null>(null);
 
   async function selectTarget(target: MapTarget): Promise<void> {
+    // The camera follows changes of the bounds, so picking the same target again needs a reset.
+    setSelection(null);
     const bounds = await computeBounds(
       target.lines ?? [],
       target.waypoint ? [target.waypoint] : [],

@@ -9,7 +9,8 @@ import { useRouteWeatherQuery } from '../queries/useRouteWeatherQuery';
 import { useIsConnected } from './useIsConnected';
 
 /** `cached` means that the phone is offline or a sample has expired. */
-type WeatherStatus = 'off' | 'loading' | 'unavailable' | 'cached' | 'partial' | 'fresh';
+type WeatherStatus =
+  'off' | 'noLocations' | 'loading' | 'unavailable' | 'cached' | 'partial' | 'fresh';
 
 export interface RouteWeatherState {
   status: WeatherStatus;
@@ -39,6 +40,9 @@ export function useRouteWeather(
   function getStatus(): WeatherStatus {
     if (!isOn) {
       return 'off';
+    }
+    if (data?.locations.length === 0) {
+      return 'noLocations';
     }
     if (!weather) {
       return isFetching ? 'loading' : 'unavailable';

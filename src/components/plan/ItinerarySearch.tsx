@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getObjectId } from '../../hooks/map/getObjectId';
+import { useItinerarySearch } from '../../hooks/plan/useItinerarySearch';
+import type { Itinerary, ItineraryStop } from '../../planning/buildItinerary';
+import type { Waypoint } from '../../types/route';
+import { SearchField } from '../common/SearchField';
+import { StateMessage } from '../common/StateMessage';
+import { Text } from '../common/Text';
+import { OffRouteRow } from './OffRouteRow';
+import type { PlanListProps } from './PlanProps';
+import { SheetList } from './SheetList';
+import { StopRow } from './StopRow';
+
+/** A string is a heading. */
+type ListItem = string | ItineraryStop | Waypoint;
+
+interface ItinerarySearchProps extends PlanListProps {
+  itinerary: Itinerary;
+  autoFocus: boolean;
+}
+
+/** The whole itinerary under a search field, for a Sheet. */
+export function ItinerarySearch({
+  itinerary,
+  autoFocus,
+  ...rowProps
+}: ItinerarySearchProps): ReactElement {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = useItinerarySearch(itinerary, query);
+
+  function listSection(title: string, rows: ListItem[]): ListItem[] {
+    return rows.length > 0 && itinerary.stops.length > 0 ? [title, ...rows] : rows;
+  }
+
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    if (typeof item === 'string') {
+      return (
+        <Text role="heading" variant="bodyStrong" color="onSurfaceVariant" style={styles.heading}>
+          {item}
+        </Text>
+      );
+    }
+    return 'kind' in item ? (
+      <StopRow {...rowProps} stop={item} />
+    ) : (
+      <OffRouteRow waypoint={item} onSelectTarget={rowProps.onSelectTarget} />
+    );
+  }
+
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label={t('plan.itinerary.search')}
+          value={query}
+          onChangeText={setQuery}
+          autoFocus={autoFocus}
+        />
+      </View>
+      <SheetList
+        // New matches start at the top.
+        key={getObjectId(matches)}
+        data={listSection(t('plan.itinerary.alongRoute'), matches.stops).concat(
+          listSection(t('plan.itinerary.offRoute'), matches.offRouteWaypoints),
+        )}
+        renderItem={renderItem}
+        getItemType={item => typeof item}
+        ListEmptyComponent={
+          <StateMessage
+            icon="search"
+            title={t('plan.itinerary.noMatchTitle')}
+            message={t('plan.itinerary.noMatchMessage')}
+          />
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: 14, paddingBottom: 8 },
+  heading: { paddingHorizontal: 14, paddingTop: 16, paddingBottom: 8 },
+});
