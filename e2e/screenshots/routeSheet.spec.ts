@@ -1,16 +1,39 @@
-import { openSampleRoute, tapControl } from '../support/appActions';
+import { buildGpxFixture } from '../../test/fixtures/buildGpxFixture';
+import { buildNorthboundPoints } from '../../test/fixtures/buildSegments';
+import { openSampleRoute, pickFiles, tapControl } from '../support/appActions';
 import { captureScreenshots } from '../support/captureScreenshots';
 import { test } from '../support/test';
 
-test('route sheet', async ({ page }) => {
-  await openSampleRoute(page, 'Nordkette ridge loop');
+const ELEVATIONS_BY_STATE = {
+  'profile-flat': Array.from({ length: 200 }, () => 12),
+  'profile-partial': Array.from({ length: 200 }, (_, index) =>
+    index < 60 ? undefined : 900 + 150 * Math.sin(index / 20),
+  ),
+};
+
+test('route with elevation', async ({ page }) => {
+  await openSampleRoute(page, 'Karwendel gravel round');
   await captureScreenshots(page, 'route-summary');
   await tapControl(page, 'Show the elevation profile');
   await captureScreenshots(page, 'profile-idle');
-  await page.getByRole('slider', { name: 'Elevation profile' }).tap();
+  await tapControl(page, 'Slope', 'switch');
+  await page.getByRole('slider', { name: 'Elevation profile' }).tap({ position: { x: 75, y: 60 } });
   await captureScreenshots(page, 'profile-cursor');
-  await tapControl(page, 'Pfeishütte');
-  await captureScreenshots(page, 'waypoint-sheet');
-  await tapControl(page, 'Edit');
-  await captureScreenshots(page, 'waypoint-edit');
 });
+
+test('route without elevation', async ({ page }) => {
+  await openSampleRoute(page, 'Innsbruck old town');
+  await tapControl(page, 'Show the elevation profile');
+  await tapControl(page, 'Slope', 'switch');
+  await captureScreenshots(page, 'profile-no-elevation');
+});
+
+for (const [state, elevations] of Object.entries(ELEVATIONS_BY_STATE)) {
+  test(state, async ({ page }) => {
+    const gpx = buildGpxFixture({ tracks: [buildNorthboundPoints(elevations, 100, 20_000)] });
+    await page.goto('/?samples=none');
+    await pickFiles(page, { name: 'Northbound.gpx', mimeType: '', buffer: Buffer.from(gpx) });
+    await tapControl(page, 'Show the elevation profile');
+    await captureScreenshots(page, state);
+  });
+}

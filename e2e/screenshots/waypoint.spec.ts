@@ -1,0 +1,34 @@
+import { openSampleRoute, tapControl } from '../support/appActions';
+import { captureScreenshots } from '../support/captureScreenshots';
+import { test } from '../support/test';
+import { startTouch } from '../support/touch';
+
+test.beforeEach(({ page }) => openSampleRoute(page, 'Nordkette ridge loop'));
+
+test('edit a waypoint', async ({ page }) => {
+  await tapControl(page, 'Pfeishütte');
+  await captureScreenshots(page, 'waypoint-sheet');
+  await tapControl(page, 'Edit');
+  await captureScreenshots(page, 'waypoint-edit');
+  await tapControl(page, 'Delete');
+  await captureScreenshots(page, 'waypoint-delete');
+  await tapControl(page, 'Cancel');
+  await page.getByLabel('Name', { exact: true }).fill('');
+  await page.getByLabel('Latitude').fill('91');
+  await page.getByLabel('Longitude').fill('east');
+  await tapControl(page, 'Save');
+  await captureScreenshots(page, 'waypoint-errors');
+  await tapControl(page, 'Cancel');
+  await captureScreenshots(page, 'waypoint-discard');
+});
+
+test('add a waypoint', async ({ page }) => {
+  const touch = await startTouch(page, { x: 200, y: 420 });
+  await page.getByRole('heading', { name: 'Add waypoint' }).waitFor();
+  await touch.release();
+  await captureScreenshots(page, 'waypoint-add');
+  // A browser shows no keyboard, so the window shrinks to the height that one leaves.
+  await page.getByLabel('Name', { exact: true }).fill('Bench');
+  await page.setViewportSize({ width: 390, height: 500 });
+  await captureScreenshots(page, 'waypoint-keyboard');
+});
