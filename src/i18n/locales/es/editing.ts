@@ -1,3 +1,72 @@
 import type { Translation } from '../en';
 
-export const editing: Translation['editing'] = {};
+export const editing: Translation['editing'] = {
+  menu: {
+    reverse: 'Invertir',
+    trim: 'Recortar',
+    export: 'Exportar',
+    split: 'Dividir',
+    moveStart: 'Mover el inicio',
+    duplicate: 'Duplicar',
+    restore: 'Restaurar el original',
+    delete: 'Eliminar',
+    needsLine: 'Esta ruta no tiene un trazado que invertir o recortar.',
+  },
+  rename: {
+    button: 'Cambiar el nombre de {{name}}',
+    title: 'Cambiar nombre',
+    label: 'Nombre de la ruta',
+    confirmation: 'Nombre de la ruta cambiado',
+  },
+  reverse: {
+    confirmation: 'Ruta invertida',
+    timestampConfirmation: 'Ruta invertida y marcas de tiempo eliminadas',
+  },
+  duplicate: {
+    name: '{{name}} (copia)',
+    confirmation: 'Copia guardada en tu biblioteca',
+    open: 'Abrir',
+  },
+  restore: {
+    title: '¿Restaurar el original?',
+    message: 'El nombre, el trazado y los puntos volverán a ser los de «{{fileName}}».',
+    confirm: 'Restaurar',
+    confirmation: 'Original restaurado',
+    unreadable: 'No se pudo leer el archivo original. La ruta no ha cambiado.',
+  },
+  mapHandle: '{{label}}: control en el mapa',
+  profileHandle: '{{label}}: control en el perfil',
+  dragHint_one: 'Toca la línea o arrastra el control',
+  dragHint_other: 'Arrastra los extremos',
+  previousValue: 'antes {{value}}',
+  calculating: 'Calculando…',
+  noElevation: 'Sin datos de altitud',
+  trim: {
+    start: 'Inicio',
+    end: 'Final',
+    newDistance: 'Nueva distancia',
+    newGain: 'Nueva subida',
+    minimumLength: 'Deben quedar al menos 2 puntos',
+    excludedNotice_one: 'Al recortar también se elimina la etapa que está fuera del total.',
+    excludedNotice_other:
+      'Al recortar también se eliminan las {{count}} etapas que están fuera del total.',
+    confirmation: 'Ruta recortada',
+  },
+  split: {
+    position: 'Punto de división',
+    firstStage: 'Primera etapa',
+    secondStage: 'Segunda etapa',
+    extent: '{{start}} a {{end}}',
+    atBoundary: 'Aquí ya termina una etapa',
+    confirmation: 'Dividida en dos etapas',
+  },
+  moveStart: {
+    position: 'Nuevo inicio',
+    offset: 'Desplazamiento',
+    forward: 'hacia delante',
+    backward: 'hacia atrás',
+    elevation: 'Altitud del inicio',
+    timestampNotice: 'Al mover el inicio se eliminan las marcas de tiempo.',
+    confirmation: 'Inicio movido',
+  },
+};

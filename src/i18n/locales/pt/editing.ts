@@ -1,3 +1,71 @@
 import type { Translation } from '../en';
 
-export const editing: Translation['editing'] = {};
+export const editing: Translation['editing'] = {
+  menu: {
+    reverse: 'Inverter',
+    trim: 'Recortar',
+    export: 'Exportar',
+    split: 'Dividir',
+    moveStart: 'Mover o início',
+    duplicate: 'Duplicar',
+    restore: 'Restaurar o original',
+    delete: 'Excluir',
+    needsLine: 'Esta rota não tem um traçado para inverter ou recortar.',
+  },
+  rename: {
+    button: 'Renomear {{name}}',
+    title: 'Renomear rota',
+    label: 'Nome da rota',
+    confirmation: 'Rota renomeada',
+  },
+  reverse: {
+    confirmation: 'Rota invertida',
+    timestampConfirmation: 'Rota invertida e horários removidos',
+  },
+  duplicate: {
+    name: '{{name}} (cópia)',
+    confirmation: 'Cópia salva na sua biblioteca',
+    open: 'Abrir',
+  },
+  restore: {
+    title: 'Restaurar o original?',
+    message: 'O nome, o traçado e os pontos voltarão a ser os de “{{fileName}}”.',
+    confirm: 'Restaurar',
+    confirmation: 'Original restaurado',
+    unreadable: 'Não foi possível ler o arquivo original. A rota não foi alterada.',
+  },
+  mapHandle: '{{label}}: controle no mapa',
+  profileHandle: '{{label}}: controle no perfil',
+  dragHint_one: 'Toque na linha ou arraste a alça',
+  dragHint_other: 'Arraste as extremidades',
+  previousValue: 'antes {{value}}',
+  calculating: 'Calculando…',
+  noElevation: 'Sem dados de altitude',
+  trim: {
+    start: 'Início',
+    end: 'Fim',
+    newDistance: 'Nova distância',
+    newGain: 'Nova subida',
+    minimumLength: 'É preciso manter 2 pontos',
+    excludedNotice_one: 'Recortar também remove a etapa que está fora do total.',
+    excludedNotice_other: 'Recortar também remove as {{count}} etapas que estão fora do total.',
+    confirmation: 'Rota recortada',
+  },
+  split: {
+    position: 'Ponto de divisão',
+    firstStage: 'Primeira etapa',
+    secondStage: 'Segunda etapa',
+    extent: '{{start}} a {{end}}',
+    atBoundary: 'Uma etapa já termina aqui',
+    confirmation: 'Dividida em duas etapas',
+  },
+  moveStart: {
+    position: 'Novo início',
+    offset: 'Deslocamento',
+    forward: 'para a frente',
+    backward: 'para trás',
+    elevation: 'Altitude do início',
+    timestampNotice: 'Mover o início remove os horários gravados.',
+    confirmation: 'Início movido',
+  },
+};

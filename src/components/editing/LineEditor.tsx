@@ -1,0 +1,111 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { LineHandle } from '../../hooks/editing/LineHandle';
+import type { LineOptions } from '../../hooks/map/useLineSources';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useStackNavigation } from '../../navigation/screenParams';
+import { AppBar } from '../common/AppBar';
+import { ButtonPair } from '../common/ButtonPair';
+import { EditorLayout } from '../common/EditorLayout';
+import { Notice } from '../common/Notice';
+import { UnsavedEditGuard } from '../common/UnsavedEditGuard';
+import { MapHint } from '../map/MapHint';
+import { ProfileChart } from '../profile/ProfileChart';
+import { HandleSteppers } from './HandleSteppers';
+import { LineEditorMap } from './LineEditorMap';
+import { ProfileHandles } from './ProfileHandles';
+
+/** Keeps the fitted route below the hint. */
+const MAP_TOP_INSET = 44;
+
+interface LineEditorProps extends LineOptions {
+  title: string;
+  handles: LineHandle[];
+  /** A side effect of the edit that the user should know before applying it. */
+  notice?: string;
+  /** Why the handles cannot go further or the edit cannot apply. Shown over the map. */
+  limitMessage?: string;
+  canApply: boolean;
+  hasUnsavedEdit: boolean;
+  onApply: () => void;
+  /** The figures that preview the result. */
+  children: ReactNode;
+}
+
+/** The screen that Trim, Split and Move start share: handles on a map and on a profile. */
+export function LineEditor({
+  title,
+  handles,
+  notice,
+  limitMessage,
+  canApply,
+  hasUnsavedEdit,
+  onApply,
+  children,
+  ...lineOptions
+}: LineEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const { detail, keptRange } = lineOptions;
+  useAnnouncement(limitMessage);
+
+  // Cancel leaves without a question, so it unmounts UnsavedEditGuard first.
+  const [isCancelled, setIsCancelled] = useState(false);
+  useEffect(() => {
+    if (isCancelled) {
+      navigation.goBack();
+    }
+  }, [isCancelled, navigation]);
+
+  return (
+    <>
+      <AppBar title={title} onBack={navigation.goBack} />
+      <EditorLayout
+        renderMap={insets => (
+          <>
+            <LineEditorMap
+              {...lineOptions}
+              handles={handles}
+              insets={{ ...insets, top: MAP_TOP_INSET }}
+            />
+            {limitMessage ? (
+              <MapHint icon="information-circle-outline" text={limitMessage} />
+            ) : (
+              !hasUnsavedEdit && (
+                <MapHint icon="move" text={t('editing.dragHint', { count: handles.length })} />
+              )
+            )}
+          </>
+        )}
+        footer={
+          <ButtonPair
+            label={t('common.apply')}
+            isDisabled={!canApply}
+            onPress={onApply}
+            onCancel={() => setIsCancelled(true)}
+          />
+        }
+      >
+        {notice && <Notice tone="warning" text={notice} />}
+        <View style={styles.controls}>
+          <View style={styles.figures}>{children}</View>
+          <ProfileChart
+            detail={detail}
+            emphasizedRange={keptRange}
+            renderControls={plot => (
+              <ProfileHandles path={detail.path} plot={plot} handles={handles} />
+            )}
+          />
+          <HandleSteppers path={detail.path} handles={handles} />
+        </View>
+      </EditorLayout>
+      {hasUnsavedEdit && !isCancelled && <UnsavedEditGuard />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: 4 },
+  figures: { flexDirection: 'row', gap: 8 },
+});
