@@ -42,6 +42,7 @@ export function MapControls({
 }: MapControlsProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  useAnnouncement(isDrawing ? t('map.drawingRoute') : null);
   useAnnouncement(hasTileError ? t('map.tilesUnavailable') : null);
 
   return (

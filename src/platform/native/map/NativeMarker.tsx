@@ -4,7 +4,8 @@ import { Platform, View, type NativeSyntheticEvent } from 'react-native';
 import type { MapMarker } from '../../../map/MapViewProps';
 
 export const NativeMarker = memo(function NativeMarker(marker: MapMarker) {
-  const { coordinate, anchor, view, zIndex, onPress } = marker;
+  // Without a zIndex iOS derives one from the latitude, which is above the app's own values.
+  const { coordinate, anchor, view, zIndex = 0, onPress } = marker;
   const [mountCount, setMountCount] = useState(0);
 
   function handlePress(event: NativeSyntheticEvent<MarkerEvent>): void {
