@@ -50,8 +50,7 @@ export function addLine(route: RouteDocument, group: LineGroup, points: PointCol
   }
   route.lineCount++;
   route.pointCount += points.pointCount;
-  assertWithinCapacity('segments', route.lineCount);
-  assertWithinCapacity('points', route.pointCount);
+  assertRouteWithinCapacity(route);
   if (group.lines.length === 0) {
     route.groups.push(group);
   }
@@ -60,6 +59,26 @@ export function addLine(route: RouteDocument, group: LineGroup, points: PointCol
 
 export function addWaypoint(route: RouteDocument, waypoint: WaypointDraft): void {
   route.waypoints.push(waypoint);
+  assertRouteWithinCapacity(route);
+}
+
+/** Adds the content of another document of the same archive to route. */
+export function appendRoute(route: RouteDocument, other: RouteDocument): void {
+  route.name ||= other.name;
+  other.groups.forEach(group => route.groups.push(group));
+  other.waypoints.forEach(waypoint => route.waypoints.push(waypoint));
+  route.lineCount += other.lineCount;
+  route.pointCount += other.pointCount;
+  route.skippedPointCount += other.skippedPointCount;
+  route.skippedShapeCount += other.skippedShapeCount;
+  route.hasAddresses ||= other.hasAddresses;
+  route.hasNetworkLinks ||= other.hasNetworkLinks;
+  assertRouteWithinCapacity(route);
+}
+
+function assertRouteWithinCapacity(route: RouteDocument): void {
+  assertWithinCapacity('segments', route.lineCount);
+  assertWithinCapacity('points', route.pointCount);
   assertWithinCapacity('waypoints', route.waypoints.length);
 }
 

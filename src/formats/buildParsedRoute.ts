@@ -6,7 +6,8 @@ import {
 import { isRepeatOfTracks } from '../geometry/isRepeatOfTracks';
 import type { ParsedRoute } from '../types/parsedRoute';
 import type { SegmentDraft, WaypointDraft } from '../types/route';
-import { forEachChunk, yieldIfDue } from '../utils/scheduler';
+import type { TaskOptions } from '../types/task';
+import { forEachChunk } from '../utils/scheduler';
 import { truncateText } from '../utils/truncateText';
 import { removeRouteExtension } from './fileNames';
 import { ImportError } from './ImportError';
@@ -17,11 +18,17 @@ import {
   type LineGroup,
   type RouteDocument,
 } from './RouteDocument';
+import { yieldOrCancel } from './taskSteps';
 
 /** Translated names for what a file leaves unnamed. */
 export interface FallbackNames {
   route: string;
   formatWaypointName(number: number): string;
+}
+
+export interface ParseOptions extends TaskOptions {
+  fileName: string | null;
+  fallbackNames: FallbackNames;
 }
 
 type LimitText = (text: string, maxLength: number) => string;
@@ -31,12 +38,12 @@ const WAYPOINT_CHUNK_SIZE = 100;
 /** Applies the rules that do not depend on the format: names, lengths, zeros and repeated lines. */
 export async function buildParsedRoute(
   route: RouteDocument,
-  fileName: string | null,
-  fallbackNames: FallbackNames,
+  options: ParseOptions,
 ): Promise<ParsedRoute> {
   if (!hasGeometry(route)) {
     throw new ImportError(explainMissingGeometry(route));
   }
+  const { fileName, fallbackNames } = options;
   const { sourceFormat, activityHint, skippedPointCount, skippedShapeCount } = route;
   const warnings = { skippedPointCount, skippedShapeCount, truncatedTextCount: 0 };
   const limitText: LimitText = (text, maxLength) => {
@@ -46,7 +53,7 @@ export async function buildParsedRoute(
     return truncateText(text, maxLength).trimEnd();
   };
 
-  const segments = await buildSegments(route.groups, limitText);
+  const segments = await buildSegments(route.groups, limitText, options);
   const waypoints = await buildWaypoints(route.waypoints, limitText, fallbackNames);
   const firstTrack = segments.find(segment => segment.kind === 'track') ?? segments.at(0);
   const name =
@@ -57,20 +64,24 @@ export async function buildParsedRoute(
   return { name, sourceFormat, activityHint, segments, waypoints, warnings };
 }
 
-async function buildSegments(groups: LineGroup[], limitText: LimitText): Promise<SegmentDraft[]> {
+async function buildSegments(
+  groups: LineGroup[],
+  limitText: LimitText,
+  task: TaskOptions,
+): Promise<SegmentDraft[]> {
   const segments: SegmentDraft[] = [];
   for (const [groupIndex, group] of groups.entries()) {
     const name = limitText(group.name, MAX_ROUTE_NAME_LENGTH) || null;
     for (const points of group.lines) {
       await clearFalseZeros(points);
-      await yieldIfDue();
+      await yieldOrCancel(task);
       segments.push({ kind: group.kind, name, groupIndex, isIncludedInStats: true, points });
     }
   }
   const tracks = segments.filter(segment => segment.kind === 'track');
   for (const segment of segments.filter(({ kind }) => kind === 'route')) {
     segment.isIncludedInStats = !isRepeatOfTracks(segment, tracks);
-    await yieldIfDue();
+    await yieldOrCancel(task);
   }
   return segments;
 }

@@ -5,6 +5,8 @@ const HTML_MARKUP = /<\/[a-z][a-z\d]*>|<(?:br|hr|img|li|p)[\s/>]|<a href|&#?[a-z
 
 /** Bounds the time of one conversion, which cannot yield. */
 const MAX_HTML_LENGTH = 50_000;
+/** Emptied before the cut, because an embedded image alone can exceed that length. */
+const IMAGE_TAG = /<img\s[^<>]*>/gi;
 
 const convertHtml = compile({
   wordwrap: false,
@@ -33,7 +35,7 @@ export function escapeHtml(text: string): string {
 
 /** Converts a description that is HTML to plain text, and returns any other unchanged. */
 export function decodeDescription(description: string): string {
-  const html = description.slice(0, MAX_HTML_LENGTH);
+  const html = description.replace(IMAGE_TAG, '<img>').slice(0, MAX_HTML_LENGTH);
   return HTML_MARKUP.test(html) ? convertHtml(html).trim() : description;
 }
 

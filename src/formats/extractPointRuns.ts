@@ -58,7 +58,7 @@ export async function extractPointRuns(source: string, task: TaskOptions): Promi
       extractedLength += run.endIndex - tagIndex;
       scanner.skipElements(run.endIndex);
     }
-    if (tokenCount % TOKENS_PER_YIELD === 0) {
+    if (extractRun || tokenCount % TOKENS_PER_YIELD === 0) {
       await yieldOrCancel(task);
     }
   }

@@ -1,18 +1,12 @@
 import type { ParsedRoute } from '../types/parsedRoute';
-import type { TaskOptions } from '../types/task';
 import { throwIfAborted } from '../utils/CancellationError';
-import { buildParsedRoute, type FallbackNames } from './buildParsedRoute';
+import { buildParsedRoute, type FallbackNames, type ParseOptions } from './buildParsedRoute';
 import { ImportError } from './ImportError';
 import { parseKmz } from './kmz/parseKmz';
 import { parseXmlRoute } from './parseXmlRoute';
 import { throttleProgress } from './taskSteps';
 
-export type { FallbackNames };
-
-export interface ParseOptions extends TaskOptions {
-  fileName: string | null;
-  fallbackNames: FallbackNames;
-}
+export type { FallbackNames, ParseOptions };
 
 const ZIP_SIGNATURE = 'PK';
 
@@ -27,7 +21,7 @@ export async function parseRouteFile(content: string, options: ParseOptions): Pr
   }
   const parse = content.startsWith(ZIP_SIGNATURE) ? parseKmz : parseXmlRoute;
   const route = await parse(content, throttleProgress(options));
-  const parsedRoute = await buildParsedRoute(route, options.fileName, options.fallbackNames);
+  const parsedRoute = await buildParsedRoute(route, options);
   throwIfAborted(options.signal);
   options.onProgress?.(1);
   return parsedRoute;

@@ -1,4 +1,5 @@
 import type { TaskOptions } from '../../types/task';
+import { yieldIfDue } from '../../utils/scheduler';
 import { PointCollector } from '../points/PointCollector';
 import type { PointRuns } from '../points/PointRuns';
 import {
@@ -46,24 +47,35 @@ async function readLines(
   const isTrack = element.name === 'trk';
   const name = getChildText(element, 'name');
   const group: LineGroup = { kind: isTrack ? 'track' : 'route', name, lines: [] };
-  for (const line of isTrack ? await findElements(element.children, ['trkseg']) : [element]) {
+  const trackSegments = isTrack ? await findElements(element.children, ['trkseg']) : [];
+  // Some writers put trkpt elements directly into trk.
+  for (const line of trackSegments.length > 0 ? trackSegments : [element]) {
     const points = new PointCollector();
-    for (const point of await findElements(line.children, [isTrack ? 'trkpt' : 'rtept'])) {
-      // Garmin stores the road between two route points as rpt elements inside the first.
-      const shapingPoints = isTrack ? [] : await findElements(point.children, ['rpt']);
-      for (const pointOrRun of [point].concat(shapingPoints)) {
-        const extractedPoints = runs.getRun(pointOrRun)?.points;
-        if (extractedPoints) {
-          points.appendAll(extractedPoints);
-        } else {
-          appendPointElement(points, pointOrRun);
-        }
-        await yieldOrCancel(task);
+    const pointElements = await (isTrack
+      ? findElements(line.children, ['trkpt'])
+      : findRoutePoints(line));
+    for (const pointElement of pointElements) {
+      const extractedPoints = runs.getRun(pointElement)?.points;
+      if (extractedPoints) {
+        points.appendAll(extractedPoints);
+      } else {
+        appendPointElement(points, pointElement);
       }
+      await yieldOrCancel(task);
     }
     addLine(route, group, points);
     await yieldOrCancel(task);
   }
+}
+
+/** Garmin stores the road between two route points as rpt elements inside the first. */
+async function findRoutePoints(routeElement: XmlElement): Promise<XmlElement[]> {
+  const parts: XmlElement[][] = [];
+  for (const routePoint of await findElements(routeElement.children, ['rtept'])) {
+    parts.push([routePoint], await findElements(routePoint.children, ['rpt']));
+    await yieldIfDue();
+  }
+  return parts.flat();
 }
 
 function readWaypoint(route: RouteDocument, element: XmlElement): void {

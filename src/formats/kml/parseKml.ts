@@ -1,3 +1,4 @@
+import type { WaypointDraft } from '../../types/route';
 import type { TaskOptions } from '../../types/task';
 import { parseTimestamp } from '../points/parseTimestamp';
 import type { PointCollector } from '../points/PointCollector';
@@ -22,6 +23,9 @@ import { readGeometry } from './readGeometry';
 
 const SHAPE_NAMES = ['Polygon', 'LinearRing'];
 const GEOMETRY_NAMES = ['Point', 'LineString', 'Track', ...SHAPE_NAMES];
+
+/** What all the Points of one Placemark share. */
+type WaypointDetails = Omit<WaypointDraft, 'lat' | 'lon' | 'ele'>;
 
 export async function parseKml(
   root: XmlElement,
@@ -50,6 +54,7 @@ async function readPlacemark(
 ): Promise<void> {
   const kind = getDataValue(placemark, 'kind') === 'route' ? 'route' : 'track';
   const group: LineGroup = { kind, name: getChildText(placemark, 'name'), lines: [] };
+  let waypointDetails: WaypointDetails | undefined;
   for (const geometry of await findElements([placemark], GEOMETRY_NAMES)) {
     if (SHAPE_NAMES.includes(geometry.name)) {
       route.skippedShapeCount++;
@@ -57,7 +62,8 @@ async function readPlacemark(
     }
     const points = await readGeometry(geometry, runs, task);
     if (geometry.name === 'Point') {
-      readWaypoint(route, placemark, points);
+      waypointDetails ??= readWaypointDetails(placemark);
+      addPointAsWaypoint(route, points, waypointDetails);
     } else {
       addLine(route, group, points);
     }
@@ -65,22 +71,28 @@ async function readPlacemark(
   }
 }
 
-function readWaypoint(route: RouteDocument, placemark: XmlElement, points: PointCollector): void {
+function addPointAsWaypoint(
+  route: RouteDocument,
+  points: PointCollector,
+  details: WaypointDetails,
+): void {
   const position = points.toWaypointPosition();
-  if (!position) {
-    route.skippedPointCount++;
-    return;
-  }
-  const timeMs = parseTimestamp(getChildText(findChild(placemark, 'TimeStamp'), 'when'));
-  addWaypoint(route, {
-    ...position,
+  if (position) {
     // An altitude of 0 is how KML writes a point on the ground.
-    ele: position.ele === 0 ? null : position.ele,
-    time: Number.isNaN(timeMs) ? null : new Date(timeMs).toISOString(),
+    addWaypoint(route, { ...position, ...details, ele: position.ele === 0 ? null : position.ele });
+  } else {
+    route.skippedPointCount++;
+  }
+}
+
+function readWaypointDetails(placemark: XmlElement): WaypointDetails {
+  const timeMs = parseTimestamp(getChildText(findChild(placemark, 'TimeStamp'), 'when'));
+  return {
     name: getChildText(placemark, 'name'),
     description: readDescription(findChild(placemark, 'description')),
     symbol: getDataValue(placemark, 'symbol'),
-  });
+    time: Number.isNaN(timeMs) ? null : new Date(timeMs).toISOString(),
+  };
 }
 
 function getDataValue(placemark: XmlElement, name: string): string {

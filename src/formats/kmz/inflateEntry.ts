@@ -3,6 +3,7 @@ import type JSZip from 'jszip';
 import type { TaskOptions } from '../../types/task';
 import { ImportError } from '../ImportError';
 import { yieldOrCancel } from '../taskSteps';
+import { updateCrc32 } from './updateCrc32';
 
 declare module 'jszip' {
   interface JSZipObject {
@@ -11,19 +12,23 @@ declare module 'jszip' {
   }
 }
 
-/**
- * Returns the content of entry as a binary string. Bytes are counted against maxSizeBytes as they
- * arrive, because the size that an archive declares can be false.
- */
+interface InflatedEntry {
+  /** A binary string. */
+  content: string;
+  crc: number;
+}
+
+/** Counts bytes against maxSizeBytes as they arrive, because a declared size can be false. */
 export function inflateEntry(
   entry: JSZip.JSZipObject,
   maxSizeBytes: number,
   task: TaskOptions,
-): Promise<string> {
+): Promise<InflatedEntry> {
   return new Promise((resolve, reject) => {
     const stream = entry.internalStream('uint8array');
     const chunks: string[] = [];
     let sizeBytes = 0;
+    let crc = 0;
     let isPaused = false;
 
     // jszip continues in microtasks on a phone, so rendering needs the stream to pause.
@@ -42,6 +47,7 @@ export function inflateEntry(
         reject(new ImportError('archiveTooLarge'));
       } else {
         chunks.push(isomorphicDecode(bytes));
+        crc = updateCrc32(crc, bytes);
       }
       if (!isPaused) {
         isPaused = true;
@@ -50,7 +56,7 @@ export function inflateEntry(
       }
     });
     stream.on('error', error => reject(new ImportError('damagedArchive', error)));
-    stream.on('end', () => resolve(chunks.splice(0).join('')));
+    stream.on('end', () => resolve({ content: chunks.splice(0).join(''), crc }));
     stream.resume();
   });
 }

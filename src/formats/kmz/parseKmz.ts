@@ -4,7 +4,7 @@ import type { TaskOptions } from '../../types/task';
 import { convertToBytes } from '../convertToBytes';
 import { ImportError } from '../ImportError';
 import { parseXmlRoute } from '../parseXmlRoute';
-import { createRouteDocument, hasGeometry, type RouteDocument } from '../RouteDocument';
+import { appendRoute, hasGeometry, type RouteDocument } from '../RouteDocument';
 import { createSubtask } from '../taskSteps';
 import { inflateEntry } from './inflateEntry';
 
@@ -24,19 +24,20 @@ export async function parseKmz(content: string, task: TaskOptions): Promise<Rout
   ): Promise<RouteDocument> => {
     const inflateTask = createSubtask(entryTask, 0, INFLATE_PROGRESS);
     const kml = await inflateEntry(entry, remainingBytes, inflateTask);
-    remainingBytes -= kml.length;
-    return parseXmlRoute(kml, createSubtask(entryTask, INFLATE_PROGRESS, 1));
+    remainingBytes -= kml.content.length;
+    assertCrcIsListed(content, kml.crc);
+    return parseXmlRoute(kml.content, createSubtask(entryTask, INFLATE_PROGRESS, 1));
   };
 
-  const routes = [await parseEntry(firstEntry, task)];
-  if (!hasGeometry(routes[0])) {
+  const route = await parseEntry(firstEntry, task);
+  if (!hasGeometry(route)) {
     const entryCount = otherEntries.length;
     for (const [index, entry] of otherEntries.entries()) {
       const entryTask = createSubtask(task, index / entryCount, (index + 1) / entryCount);
-      routes.push(await parseEntry(entry, entryTask));
+      appendRoute(route, await parseEntry(entry, entryTask));
     }
   }
-  return mergeRoutes(routes);
+  return { ...route, sourceFormat: 'kmz' };
 }
 
 async function listKmlEntries(content: string): Promise<JSZip.JSZipObject[]> {
@@ -49,14 +50,14 @@ async function listKmlEntries(content: string): Promise<JSZip.JSZipObject[]> {
   }
 }
 
-function mergeRoutes(routes: RouteDocument[]): RouteDocument {
-  return {
-    ...createRouteDocument('kmz', routes.find(route => route.name !== '')?.name ?? ''),
-    groups: routes.flatMap(route => route.groups),
-    waypoints: routes.flatMap(route => route.waypoints),
-    skippedPointCount: routes.reduce((count, route) => count + route.skippedPointCount, 0),
-    skippedShapeCount: routes.reduce((count, route) => count + route.skippedShapeCount, 0),
-    hasAddresses: routes.some(route => route.hasAddresses),
-    hasNetworkLinks: routes.some(route => route.hasNetworkLinks),
-  };
+/**
+ * A damaged entry can inflate to well-formed XML with wrong coordinates. jszip keeps the expected
+ * checksum private, and its own check inflates every entry without a limit, so this searches for
+ * the checksum from the end of the archive, where the ZIP directory lists it.
+ */
+function assertCrcIsListed(archiveContent: string, crc: number): void {
+  const littleEndianBytes = [0, 8, 16, 24].map(shift => (crc >>> shift) & 0xff);
+  if (archiveContent.lastIndexOf(String.fromCharCode(...littleEndianBytes)) === -1) {
+    throw new ImportError('damagedArchive');
+  }
 }

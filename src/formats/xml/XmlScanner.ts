@@ -1,18 +1,23 @@
+import { assertWithinCapacity } from '../assertWithinCapacity';
+import { ImportError } from '../ImportError';
 import { SPACE } from './patterns';
+
+const MAX_NESTING_DEPTH = 100;
+/** The names of the open elements are repeated at every cut. */
+const MAX_NAME_LENGTH = 256;
 
 const NAME = `[^ \\t\\r\\n<>/="'!?]+`;
 const ATTRIBUTE = `${SPACE}+${NAME}${SPACE}*=${SPACE}*(?:"[^<"]*"|'[^<']*')`;
 const TAG = new RegExp(`<(/?)(${NAME})(?:${ATTRIBUTE}){0,500}${SPACE}*(/?)>`, 'y');
 const INSTRUCTION = /<\?[^]{0,4096}?\?>/y;
-const DECLARATION = /<!(DOCTYPE|ELEMENT|ATTLIST|NOTATION|ENTITY)/y;
+const DECLARATION = /<!(?:DOCTYPE|ELEMENT|ATTLIST|NOTATION)/y;
 const SECTIONS = [
   { opening: '<!--', closing: '-->' },
   { opening: '<![CDATA[', closing: ']]>' },
 ];
 
 /** 'startTag' includes `<a/>`; 'other' is a comment, CDATA, an instruction or a declaration. */
-export type TokenKind =
-  'startTag' | 'endTag' | 'entityDeclaration' | 'other' | 'invalid' | 'endOfText';
+type TokenKind = 'startTag' | 'endTag' | 'other' | 'invalid' | 'endOfText';
 
 /**
  * Steps through the markup of a document and tracks the open elements. It finds the positions at
@@ -28,6 +33,7 @@ export class XmlScanner {
   /** The qualified names of the elements that are open at tokenIndex, outermost first. */
   readonly ancestors: string[] = [];
   private depthChange: 'open' | 'close' | null = null;
+  private elementCount = 0;
 
   constructor(private readonly text: string) {}
 
@@ -62,8 +68,12 @@ export class XmlScanner {
       this.depthChange = 'close';
       return this.tagName === this.ancestors.at(-1) && match[3] === '' ? 'endTag' : 'invalid';
     }
+    if (this.ancestors.length >= MAX_NESTING_DEPTH) {
+      throw new ImportError('excessiveNesting');
+    }
+    assertWithinCapacity('elements', ++this.elementCount);
     this.depthChange = match[3] === '/' ? null : 'open';
-    return 'startTag';
+    return this.tagName.length <= MAX_NAME_LENGTH ? 'startTag' : 'invalid';
   }
 
   private readOtherMarkup(): TokenKind {
@@ -74,11 +84,11 @@ export class XmlScanner {
       this.position = closingIndex + section.closing.length;
       return closingIndex === -1 ? 'invalid' : 'other';
     }
-    const declaration = this.ancestors.length === 0 && this.matchToken(DECLARATION);
-    if (declaration) {
-      return declaration[1] === 'ENTITY' ? 'entityDeclaration' : 'other';
+    if (text.startsWith('<!ENTITY', tokenIndex)) {
+      throw new ImportError('entityDeclaration');
     }
-    return this.matchToken(INSTRUCTION) ? 'other' : 'invalid';
+    const isDeclaration = this.ancestors.length === 0 && this.matchToken(DECLARATION) !== null;
+    return isDeclaration || this.matchToken(INSTRUCTION) ? 'other' : 'invalid';
   }
 
   private matchToken(pattern: RegExp): RegExpExecArray | null {

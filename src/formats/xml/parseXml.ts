@@ -9,9 +9,13 @@ import { isElement, type XmlElement } from './XmlElement';
 const FRAGMENT_LENGTH = 16 * 1024;
 
 /** Validates and parses a document of any size, and returns its root element. */
-export async function parseXml(text: string, task: TaskOptions): Promise<XmlElement> {
+export async function parseXml(
+  text: string,
+  task: TaskOptions,
+  fragmentLength: number = FRAGMENT_LENGTH,
+): Promise<XmlElement> {
   let root: XmlElement | undefined;
-  for (const { xml, reopenedDepth, endIndex } of splitXml(text.trim(), FRAGMENT_LENGTH)) {
+  for (const { xml, reopenedDepth, endIndex } of splitXml(text.trim(), fragmentLength)) {
     const fragmentRoot = parseXmlFragment(xml);
     if (root) {
       appendContinuation(root, fragmentRoot, reopenedDepth);

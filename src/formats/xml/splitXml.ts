@@ -1,9 +1,7 @@
-import { assertWithinCapacity } from '../assertWithinCapacity';
 import { ImportError } from '../ImportError';
-import { XmlScanner, type TokenKind } from './XmlScanner';
+import { XmlScanner } from './XmlScanner';
 
-const MAX_NESTING_DEPTH = 100;
-/** fast-xml-parser needs over 30 bytes for each character of a tag, which cannot be cut. */
+/** fast-xml-parser needs over 30 bytes per character of a tag or a prolog, which cannot be cut. */
 const MAX_UNSPLITTABLE_LENGTH = 2 * 1024 * 1024;
 
 const MAX_REFERENCE_LENGTH = 32;
@@ -37,17 +35,15 @@ export function* splitXml(text: string, fragmentLength: number): Generator<XmlFr
     return { xml, reopenedDepth: startTags.length, endIndex };
   };
 
-  let elementCount = 0;
   while (scanner.position < text.length) {
     const textIndex = scanner.position;
-    if (readValidToken(scanner) === 'startTag') {
-      assertWithinCapacity('elements', ++elementCount);
-    }
+    readValidToken(scanner, startIndex);
     // Cuts fall in the text, possibly empty, between textIndex and the token.
     while (scanner.ancestors.length > 0 && scanner.tokenIndex - startIndex >= fragmentLength) {
       yield cutFragment(findCutIndex(text, textIndex, startIndex + fragmentLength));
     }
   }
+  // Reading past the last token applies its change of depth.
   scanner.readToken();
   if (scanner.ancestors.length > 0) {
     throw new ImportError('malformedXml');
@@ -55,23 +51,16 @@ export function* splitXml(text: string, fragmentLength: number): Generator<XmlFr
   yield cutFragment(text.length);
 }
 
-function readValidToken(scanner: XmlScanner): TokenKind {
-  const textIndex = scanner.position;
+function readValidToken(scanner: XmlScanner, fragmentIndex: number): void {
   const kind = scanner.readToken();
-  if (kind === 'entityDeclaration') {
-    throw new ImportError('entityDeclaration');
-  }
-  if (scanner.ancestors.length > MAX_NESTING_DEPTH) {
-    throw new ImportError('excessiveNesting');
-  }
   const isOutsideRoot = scanner.ancestors.length === 0;
-  const unsplittableLength = scanner.position - (isOutsideRoot ? textIndex : scanner.tokenIndex);
+  const unsplittableLength =
+    scanner.position - (isOutsideRoot ? fragmentIndex : scanner.tokenIndex);
   const isOversized =
     (isOutsideRoot || kind !== 'other') && unsplittableLength > MAX_UNSPLITTABLE_LENGTH;
   if (kind === 'invalid' || kind === 'endOfText' || isOversized) {
     throw new ImportError('malformedXml');
   }
-  return kind;
 }
 
 /** Returns the index nearest to preferredIndex at which the text from textIndex can be cut. */

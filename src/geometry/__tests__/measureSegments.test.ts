@@ -1,0 +1,15 @@
+import { buildSegment } from '../../../test/fixtures/buildSegments';
+import { computeDistanceM } from '../distance';
+import { measureSegments } from '../measureSegments';
+
+describe('measureSegments', () => {
+  it.each([0, 47, -70, 89.99])(
+    'measures a short step at latitude %d as haversine does',
+    async lat => {
+      const from = { lat, lon: 11 };
+      const to = { lat: lat + 0.003, lon: 11.0039 };
+      const [{ points }] = await measureSegments([buildSegment([from, to])]);
+      expect(points.cumDist[1] / computeDistanceM(from, to)).toBeCloseTo(1, 8);
+    },
+  );
+});
