@@ -31,8 +31,10 @@ export interface ParseOptions extends TaskOptions {
   fallbackNames: FallbackNames;
 }
 
-type LimitText = (text: string, maxLength: number) => string;
+type CleanText = (text: string, maxLength: number) => string;
 
+/** XML forbids them, but some devices pad names with NUL, at which SQLite ends a string. */
+const CONTROL_CHARACTERS = /[^\t\n\r -\uffff]/g;
 const WAYPOINT_CHUNK_SIZE = 100;
 
 /** Applies the rules that do not depend on the format: names, lengths, zeros and repeated lines. */
@@ -46,32 +48,33 @@ export async function buildParsedRoute(
   const { fileName, fallbackNames } = options;
   const { sourceFormat, activityHint, skippedPointCount, skippedShapeCount } = route;
   const warnings = { skippedPointCount, skippedShapeCount, truncatedTextCount: 0 };
-  const limitText: LimitText = (text, maxLength) => {
+  const cleanText: CleanText = (rawText, maxLength) => {
+    const text = rawText.replace(CONTROL_CHARACTERS, '').trim();
     if (text.length > maxLength) {
       warnings.truncatedTextCount++;
     }
     return truncateText(text, maxLength).trimEnd();
   };
 
-  const segments = await buildSegments(route.groups, limitText, options);
-  const waypoints = await buildWaypoints(route.waypoints, limitText, fallbackNames);
+  const segments = await buildSegments(route.groups, cleanText, options);
+  const waypoints = await buildWaypoints(route.waypoints, cleanText, fallbackNames);
   const firstTrack = segments.find(segment => segment.kind === 'track') ?? segments.at(0);
   const name =
-    limitText(route.name, MAX_ROUTE_NAME_LENGTH) ||
+    cleanText(route.name, MAX_ROUTE_NAME_LENGTH) ||
     firstTrack?.name ||
-    limitText(removeRouteExtension(fileName ?? ''), MAX_ROUTE_NAME_LENGTH) ||
+    cleanText(removeRouteExtension(fileName ?? ''), MAX_ROUTE_NAME_LENGTH) ||
     fallbackNames.route;
   return { name, sourceFormat, activityHint, segments, waypoints, warnings };
 }
 
 async function buildSegments(
   groups: LineGroup[],
-  limitText: LimitText,
+  cleanText: CleanText,
   task: TaskOptions,
 ): Promise<SegmentDraft[]> {
   const segments: SegmentDraft[] = [];
   for (const [groupIndex, group] of groups.entries()) {
-    const name = limitText(group.name, MAX_ROUTE_NAME_LENGTH) || null;
+    const name = cleanText(group.name, MAX_ROUTE_NAME_LENGTH) || null;
     for (const points of group.lines) {
       await clearFalseZeros(points);
       await yieldOrCancel(task);
@@ -88,19 +91,19 @@ async function buildSegments(
 
 async function buildWaypoints(
   drafts: WaypointDraft[],
-  limitText: LimitText,
+  cleanText: CleanText,
   fallbackNames: FallbackNames,
 ): Promise<WaypointDraft[]> {
   const waypoints: WaypointDraft[] = [];
   let unnamedCount = 0;
   const appendWaypoints = (start: number, end: number): void => {
     for (const draft of drafts.slice(start, end)) {
-      const name = limitText(draft.name, MAX_WAYPOINT_NAME_LENGTH);
+      const name = cleanText(draft.name, MAX_WAYPOINT_NAME_LENGTH);
       waypoints.push({
         ...draft,
         name: name || fallbackNames.formatWaypointName(++unnamedCount),
-        description: limitText(draft.description, MAX_DESCRIPTION_LENGTH),
-        symbol: limitText(draft.symbol ?? '', MAX_WAYPOINT_NAME_LENGTH) || null,
+        description: cleanText(draft.description, MAX_DESCRIPTION_LENGTH),
+        symbol: cleanText(draft.symbol ?? '', MAX_WAYPOINT_NAME_LENGTH) || null,
       });
     }
   };

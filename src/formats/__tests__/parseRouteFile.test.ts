@@ -37,6 +37,10 @@ describe('names', () => {
     expect(route.waypoints.map(({ name }) => name)).toEqual(['Hut', 'Waypoint 1', 'Waypoint 2']);
   });
 
+  it('removes control characters', async () => {
+    expect((await parseFixture(`<gpx><name>Tour \0\0</name>${TRACK}</gpx>`)).name).toBe('Tour');
+  });
+
   it('cuts and counts text that is too long', async () => {
     const waypoints = [{ lat: 1, lon: 1, name: 'b'.repeat(81), desc: 'c'.repeat(501) }];
     expect(await parseFixture(buildGpxFixture({ name: 'a'.repeat(101), waypoints }))).toMatchObject(

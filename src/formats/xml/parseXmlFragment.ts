@@ -46,5 +46,7 @@ function convertNode(node: OrderedNode): XmlNode {
   }
   const name = Object.keys(node)[0];
   const children = (node[name] as OrderedNode[]).map(convertNode);
-  return { name, attributes: node[ATTRIBUTES_KEY], children };
+  // The parser's attribute maps are hash tables; a plain copy takes a fraction of the memory.
+  const attributes = node[ATTRIBUTES_KEY] && { ...node[ATTRIBUTES_KEY] };
+  return { name, attributes, children };
 }
