@@ -4,6 +4,7 @@ import { getSymbolIcon } from '../../constants/waypointSymbols';
 import { useFormatter } from '../../context/SettingsContext';
 import type { MapTarget } from '../../hooks/route/useMapSelection';
 import type { Waypoint } from '../../types/route';
+import { formatDegrees } from '../../utils/degrees';
 import { truncateText } from '../../utils/truncateText';
 import { ListRow } from '../common/ListRow';
 import { StopIcon } from './StopIcon';
@@ -22,10 +23,11 @@ export function OffRouteRow({ waypoint, onSelectTarget }: OffRouteRowProps): Rea
     waypoint.ele !== null && formatElevation(waypoint.ele),
     buildExcerpt(waypoint.description),
   ];
+  const coordinates = [waypoint.lat, waypoint.lon].map(formatDegrees).join(', ');
   return (
     <ListRow
       title={waypoint.name}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ') || coordinates}
       leading={<StopIcon icon={getSymbolIcon(waypoint.symbol)} />}
       accessibilityHint={t('plan.showOnMap')}
       onPress={() => onSelectTarget({ waypoint })}

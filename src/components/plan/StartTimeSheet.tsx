@@ -45,11 +45,11 @@ export function StartTimeSheet({
       accessibilityLabel: formatDay({ weekday: 'long', day: 'numeric', month: 'long' }),
     };
   });
-  const hourOptions = range(24).map(hour => ({
-    value: hour,
-    label: formatClock(hour, 0).replace(/[:.]00/, ''),
-    isDisabled: hour < minHour,
-  }));
+  const hourOptions = range(24).map((hour): GridOption => {
+    const label = formatClock(hour, 0).replace(/[:.]00/, '');
+    const accessibilityLabel = `${t('plan.startTime.hour')} ${label}`;
+    return { value: hour, label, accessibilityLabel, isDisabled: hour < minHour };
+  });
   const minuteOptions = range(0, 60, START_MINUTE_STEP).map(minute => ({
     value: minute,
     label: formatClock(localTime.hour, minute),
