@@ -10,17 +10,23 @@ const PROVIDER = { name: 'Open-Meteo', url: 'https://open-meteo.com/' };
 
 interface WeatherCaptionProps {
   text: string;
+  /** Takes the place of the text. */
+  notice?: ReactElement | null;
 }
 
 /** A line of text beside the credit that the forecast's licence requires. */
-export function WeatherCaption({ text }: WeatherCaptionProps): ReactElement {
+export function WeatherCaption({ text, notice }: WeatherCaptionProps): ReactElement {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();
   return (
-    <View style={styles.caption}>
-      <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
-        {text}
-      </Text>
+    <View style={[styles.caption, !notice && styles.compact]}>
+      <View style={styles.status}>
+        {notice ?? (
+          <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
+            {text}
+          </Text>
+        )}
+      </View>
       <Touchable
         role="link"
         aria-label={t('weather.credit', { provider: PROVIDER.name })}
@@ -36,8 +42,10 @@ export function WeatherCaption({ text }: WeatherCaptionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   // The link's touch target takes up the gaps above and below the line.
-  caption: { flexDirection: 'row', alignItems: 'center', gap: 8, marginVertical: -12 },
-  text: { flex: 1, paddingVertical: 8 },
+  compact: { marginVertical: -12 },
+  status: { flex: 1 },
+  text: { paddingVertical: 8 },
   link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -10,20 +10,20 @@ import { WeatherReading } from './WeatherReading';
 
 /** Android clips a marker, and with it the shadow, to its layout bounds. */
 const MARKER_PADDING = 4;
-const ENDPOINT_OFFSET_Y = 27;
-const PIN_OFFSET_Y = 16;
+/** From the coordinate down to the centre of the pill. */
+const OFFSET_Y = 23;
 
 interface WeatherMarkerProps {
   location: SampleLocation;
   hour: ForecastHour;
 }
 
-/** Centred on the line, or just below the endpoint disc or the pin at the same coordinate. */
+/** Sits below its coordinate, which leaves the arrow, endpoint or pin there visible. */
 export function WeatherMarker({ location, hour }: WeatherMarkerProps): ReactElement {
   const styles = useStyles();
   const { describeHour, describeLocation } = useWeatherText();
   return (
-    <View style={[styles.marker, { paddingTop: MARKER_PADDING + 2 * getMarkerOffsetY(location) }]}>
+    <View style={styles.marker}>
       <View
         accessible
         role="img"
@@ -36,16 +36,12 @@ export function WeatherMarker({ location, hour }: WeatherMarkerProps): ReactElem
   );
 }
 
-/** Returns the distance in points from the coordinate down to the centre of its marker. */
-export function getMarkerOffsetY({ endpoint, waypointName }: SampleLocation): number {
-  if (endpoint) {
-    return ENDPOINT_OFFSET_Y;
-  }
-  return waypointName === null ? 0 : PIN_OFFSET_Y;
-}
-
 const useStyles = createThemedStyles(({ colors }) => ({
-  marker: { padding: MARKER_PADDING, pointerEvents: 'none' },
+  marker: {
+    padding: MARKER_PADDING,
+    paddingTop: MARKER_PADDING + 2 * OFFSET_Y,
+    pointerEvents: 'none',
+  },
   pill: {
     paddingHorizontal: 7,
     paddingVertical: 3,

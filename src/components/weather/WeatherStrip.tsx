@@ -79,7 +79,8 @@ function ForecastStrip({ weather, plan }: WeatherStripProps): ReactElement {
       : t('weather.forecastFor', { time: formatTime(Date.parse(firstHour.forecastTime)) });
   }
 
-  const updateText = status !== 'cached' && t('weather.updated', { time: updateTime });
+  const noticeText =
+    status === 'cached' ? t('weather.lastUpdated', { time: updateTime }) : t('weather.partial');
   return (
     <>
       <ScrollView
@@ -99,11 +100,10 @@ function ForecastStrip({ weather, plan }: WeatherStripProps): ReactElement {
           />
         ))}
       </ScrollView>
-      <WeatherCaption text={[describeForecastTime(), updateText].filter(Boolean).join(' · ')} />
-      {status === 'cached' && (
-        <WeatherNotice weather={weather} text={t('weather.lastUpdated', { time: updateTime })} />
-      )}
-      {status === 'partial' && <WeatherNotice weather={weather} text={t('weather.partial')} />}
+      <WeatherCaption
+        text={`${describeForecastTime()} · ${t('weather.updated', { time: updateTime })}`}
+        notice={status === 'fresh' ? null : <WeatherNotice weather={weather} text={noticeText} />}
+      />
       {weather.hasCacheWriteFailed && <Notice tone="error" text={t('weather.cacheWriteFailed')} />}
     </>
   );

@@ -1,7 +1,7 @@
 import type { MapMarker } from '../../map/MapViewProps';
 import { createScreenProjection, type MapPoint, type Viewport } from '../../map/mercator';
 import type { LocationForecast } from '../../planning/forecastLookup';
-import { getMarkerOffsetY, WeatherMarker } from './WeatherMarker';
+import { WeatherMarker } from './WeatherMarker';
 
 const MARKER_WIDTH = 58;
 const MARKER_HEIGHT = 26;
@@ -15,8 +15,7 @@ export function buildWeatherMarkers(
   const centers: MapPoint[] = [];
   const markers: MapMarker[] = [];
   for (const [index, { location, hour }] of forecasts.entries()) {
-    const { x, y } = project(location);
-    const center = { x, y: y + getMarkerOffsetY(location) };
+    const center = project(location);
     if (hour && !centers.some(other => isOverlapping(center, other))) {
       centers.push(center);
       markers.push({

@@ -1,0 +1,23 @@
+import { openSampleRoute } from './support/appActions';
+import { openPlan, turnWeatherOn } from './support/planActions';
+import { expect, test } from './support/test';
+import { dragByTouch } from './support/touch';
+
+test.beforeEach(({ page }) => openSampleRoute(page, 'Karwendel gravel round'));
+
+test('a tapped climb brings the map and the profile into view', async ({ page }) => {
+  await openPlan(page);
+  await page.getByRole('button', { name: /km at/ }).first().tap();
+  await expect(page.getByRole('slider', { name: 'Elevation profile' })).toBeInViewport({
+    ratio: 1,
+  });
+  await expect(page.getByRole('button', { name: 'Show all details' })).toBeVisible();
+});
+
+test('the weather strip scrolls sideways inside the sheet', async ({ page }) => {
+  await turnWeatherOn(page);
+  const strip = page.getByRole('list', { name: 'Weather along the route' });
+  await strip.tap({ trial: true });
+  await dragByTouch(strip, -180, 0);
+  await expect(strip.getByRole('listitem').first()).not.toBeInViewport();
+});
