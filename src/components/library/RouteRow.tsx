@@ -1,13 +1,13 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type AccessibilityActionEvent } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
+import type { AccessibilityActionEvent } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useRouteLabels } from '../../hooks/library/useRouteLabels';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII } from '../../theme/metrics';
 import type { Route } from '../../types/route';
 import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
 import { RouteSummary } from './RouteSummary';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -25,10 +25,6 @@ interface RouteRowProps extends RouteRowHandlers {
   onSwipedChange: (routeId: string, isSwiped: boolean) => void;
 }
 
-/**
- * Uses gesture-handler's Pressable, which a swipe cancels. Its native button ignores aria props and
- * custom actions, so the View inside it is the accessibility element.
- */
 export const RouteRow = memo(function RouteRow({
   route,
   isSelecting,
@@ -60,8 +56,6 @@ export const RouteRow = memo(function RouteRow({
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     switch (nativeEvent.actionName) {
-      case 'activate':
-        return handlePress();
       case 'select':
         return onToggleSelection(route);
       case 'delete':
@@ -69,13 +63,10 @@ export const RouteRow = memo(function RouteRow({
     }
   }
 
-  const accessibilityActions = isSelecting
-    ? [{ name: 'activate', label: t(isSelected ? 'library.deselect' : 'library.select') }]
-    : [
-        { name: 'activate', label: t('library.open') },
-        { name: 'select', label: t('library.select') },
-        { name: 'delete', label: t('common.delete') },
-      ];
+  const accessibilityActions = [
+    { name: 'select', label: t('library.select') },
+    { name: 'delete', label: t('common.delete') },
+  ];
   const checkbox = isSelected ? (
     <Icon name="checkmark-circle" size={24} color="accentLine" />
   ) : (
@@ -89,38 +80,28 @@ export const RouteRow = memo(function RouteRow({
     <SwipeToDelete
       itemId={route.id}
       isEnabled={!isSelecting}
-      isOpen={isSwiped}
-      onOpenChange={isOpen => onSwipedChange(route.id, isOpen)}
+      isSwiped={isSwiped}
+      onSwipedChange={onSwipedChange}
       onDelete={() => onDelete(route)}
     >
-      <Pressable
-        role="none"
-        accessible={false}
-        importantForAccessibility="no"
-        onPress={handlePress}
-        onLongPress={handleLongPress}
-        style={styles.pressable}
+      <Touchable
+        role={isSelecting ? 'checkbox' : 'button'}
+        aria-label={accessibilityLabel}
+        aria-checked={isSelecting ? isSelected : undefined}
+        accessibilityActions={isSelecting ? [] : accessibilityActions}
+        onAccessibilityAction={handleAccessibilityAction}
+        // The touch that swipes the row must not also press it.
+        onPress={isSwiped ? undefined : handlePress}
+        onLongPress={isSwiped ? undefined : handleLongPress}
+        style={[styles.card, isSelected && styles.selected]}
       >
-        {({ pressed }) => (
-          <View
-            accessible
-            role={isSelecting ? 'checkbox' : 'button'}
-            aria-label={accessibilityLabel}
-            aria-checked={isSelecting ? isSelected : undefined}
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={handleAccessibilityAction}
-            style={[styles.card, isSelected && styles.selected, pressed && styles.pressed]}
-          >
-            <RouteSummary route={route} trailing={isSelecting ? checkbox : chevron} />
-          </View>
-        )}
-      </Pressable>
+        <RouteSummary route={route} trailing={isSelecting ? checkbox : chevron} />
+      </Touchable>
     </SwipeToDelete>
   );
 });
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  pressable: { flexGrow: 1 },
   card: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -130,7 +111,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { borderColor: colors.accentLine, backgroundColor: colors.accentTint },
-  pressed: { backgroundColor: colors.surfaceVariant },
   // As wide as the checkbox, so that entering selection moves no text.
   chevron: { width: 24, textAlign: 'center' },
 }));

@@ -14,9 +14,9 @@ const FADE_DISTANCE = 48;
 interface SwipeToDeleteProps {
   itemId: string;
   isEnabled: boolean;
-  /** Changing it to false closes the row. Only a swipe opens it. */
-  isOpen: boolean;
-  onOpenChange: (isOpen: boolean) => void;
+  /** True from the start of a swipe until the row has closed. Changing it to false closes the row. */
+  isSwiped: boolean;
+  onSwipedChange: (itemId: string, isSwiped: boolean) => void;
   onDelete: () => void;
   children: ReactNode;
 }
@@ -25,8 +25,8 @@ interface SwipeToDeleteProps {
 export function SwipeToDelete({
   itemId,
   isEnabled,
-  isOpen,
-  onOpenChange,
+  isSwiped,
+  onSwipedChange,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactElement {
@@ -37,11 +37,11 @@ export function SwipeToDelete({
   useLayoutEffect(() => swipeableRef.current?.reset(), [itemId]);
   useEffect(() => {
     const swipeable = swipeableRef.current;
-    return isOpen ? () => swipeable?.close() : undefined;
-  }, [isOpen]);
+    return isSwiped ? () => swipeable?.close() : undefined;
+  }, [isSwiped]);
 
   function handleDelete(): void {
-    onOpenChange(false);
+    onSwipedChange(itemId, false);
     onDelete();
   }
 
@@ -50,12 +50,12 @@ export function SwipeToDelete({
       ref={swipeableRef}
       enabled={isEnabled}
       overshootFriction={8}
-      onSwipeableWillOpen={() => onOpenChange(true)}
-      onSwipeableWillClose={() => onOpenChange(false)}
+      onSwipeableOpenStartDrag={() => onSwipedChange(itemId, true)}
+      onSwipeableClose={() => onSwipedChange(itemId, false)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
       renderRightActions={(_, offsetX) => (
-        <DeleteAction offsetX={offsetX} isRevealed={isOpen} onPress={handleDelete} />
+        <DeleteAction offsetX={offsetX} isRevealed={isSwiped} onPress={handleDelete} />
       )}
     >
       {children}

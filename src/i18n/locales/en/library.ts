@@ -27,8 +27,6 @@ export const library = {
   showAllRoutes: 'Show all routes',
   loadErrorTitle: 'Your routes could not be loaded',
   loadErrorMessage: 'Nothing was deleted. Try again, or restart Crestline if this keeps happening.',
-  open: 'Open',
-  deselect: 'Deselect',
   select: 'Select',
   selectRoutes: 'Select routes',
   selectAll: 'Select all',

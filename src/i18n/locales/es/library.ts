@@ -18,7 +18,7 @@ export const library: Translation['library'] = {
   routeCount_other: '{{number}} rutas',
   waypointCount_one: '{{number}} punto de interés',
   waypointCount_other: '{{number}} puntos de interés',
-  gain: 'ascenso {{gain}}',
+  gain: 'subida {{gain}}',
   today: 'Hoy',
   yesterday: 'Ayer',
   emptyTitle: 'Aún no hay rutas',
@@ -31,8 +31,6 @@ export const library: Translation['library'] = {
   loadErrorTitle: 'No se pudieron cargar tus rutas',
   loadErrorMessage:
     'No se ha borrado nada. Vuelve a intentarlo o reinicia Crestline si sigue pasando.',
-  open: 'Abrir',
-  deselect: 'Deseleccionar',
   select: 'Seleccionar',
   selectRoutes: 'Seleccionar rutas',
   selectAll: 'Todas',

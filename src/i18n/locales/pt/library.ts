@@ -30,8 +30,6 @@ export const library: Translation['library'] = {
   showAllRoutes: 'Ver todas as rotas',
   loadErrorTitle: 'Não foi possível carregar suas rotas',
   loadErrorMessage: 'Nada foi excluído. Tente de novo ou reinicie o Crestline se isso continuar.',
-  open: 'Abrir',
-  deselect: 'Desmarcar',
   select: 'Selecionar',
   selectRoutes: 'Selecionar rotas',
   selectAll: 'Todas',
