@@ -21,7 +21,7 @@ export const exporting = {
   sensorData: 'Exports leave out sensor data such as heart rate.',
   shareOriginal: 'Share original file',
   shareOriginalHint:
-    'Exports leave out sensor data such as heart rate. The original keeps it, but not your edits.',
+    'Exports leave out sensor data such as heart rate. This sends the whole, unedited file.',
   options: 'Options',
   activeOptions_one: '{{count}} on',
   activeOptions_other: '{{count}} on',

@@ -6,7 +6,7 @@ export const exporting: Translation['exporting'] = {
   saveToFiles: 'Guardar en archivos',
   format: 'Formato',
   formatUses: {
-    gpx: 'Relojes, GPS de bici y casi toda app',
+    gpx: 'Relojes, GPS de bici, la mayoría de apps',
     kml: 'Google Earth y My Maps',
     kmz: 'KML comprimido, más ligero de enviar',
     geojson: 'Cartografía y mapas web',
@@ -23,7 +23,7 @@ export const exporting: Translation['exporting'] = {
   sensorData: 'Al exportar se omiten los datos de sensores, como el pulso.',
   shareOriginal: 'Compartir archivo original',
   shareOriginalHint:
-    'Al exportar se omiten los datos de sensores, como el pulso. El original los conserva, sin tus cambios.',
+    'Al exportar se omiten los datos de sensores, como el pulso. Así envías el archivo entero, sin editar.',
   options: 'Opciones',
   activeOptions_one: '{{count}} activa',
   activeOptions_other: '{{count}} activas',

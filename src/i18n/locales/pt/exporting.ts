@@ -6,7 +6,7 @@ export const exporting: Translation['exporting'] = {
   saveToFiles: 'Salvar em arquivos',
   format: 'Formato',
   formatUses: {
-    gpx: 'Relógios, GPS de bike e quase todo app',
+    gpx: 'Relógios, GPS de bike, a maioria dos apps',
     kml: 'Google Earth e My Maps',
     kmz: 'KML compactado, mais leve de enviar',
     geojson: 'Cartografia e mapas na web',
@@ -23,7 +23,7 @@ export const exporting: Translation['exporting'] = {
   sensorData: 'A exportação omite dados de sensores, como batimentos.',
   shareOriginal: 'Compartilhar arquivo original',
   shareOriginalHint:
-    'A exportação omite dados de sensores, como batimentos. O original os mantém, sem suas edições.',
+    'A exportação omite dados de sensores, como batimentos. Aqui vai o arquivo inteiro, sem edições.',
   options: 'Opções',
   activeOptions_one: '{{count}} ativa',
   activeOptions_other: '{{count}} ativas',
