@@ -34,6 +34,7 @@ export class XmlScanner {
   readonly ancestors: string[] = [];
   private depthChange: 'open' | 'close' | null = null;
   private elementCount = 0;
+  private attributeCount = 0;
 
   constructor(private readonly text: string) {}
 
@@ -68,12 +69,18 @@ export class XmlScanner {
       this.depthChange = 'close';
       return this.tagName === this.ancestors.at(-1) && match[3] === '' ? 'endTag' : 'invalid';
     }
+    this.assertWithinLimits(match[0]);
+    this.depthChange = match[3] === '/' ? null : 'open';
+    return this.tagName.length <= MAX_NAME_LENGTH ? 'startTag' : 'invalid';
+  }
+
+  private assertWithinLimits(startTag: string): void {
     if (this.ancestors.length >= MAX_NESTING_DEPTH) {
       throw new ImportError('excessiveNesting');
     }
+    this.attributeCount += startTag.split('=').length - 1;
+    assertWithinCapacity('attributes', this.attributeCount);
     assertWithinCapacity('elements', ++this.elementCount);
-    this.depthChange = match[3] === '/' ? null : 'open';
-    return this.tagName.length <= MAX_NAME_LENGTH ? 'startTag' : 'invalid';
   }
 
   private readOtherMarkup(): TokenKind {
