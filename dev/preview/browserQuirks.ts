@@ -3,3 +3,19 @@ import { installBackButton } from '../standIns/installBackButton';
 // The Escape key acts as Android's back button, which react-native-web does not support.
 const pressBackButton = installBackButton();
 addEventListener('keydown', ({ key }) => key === 'Escape' && pressBackButton(), { capture: true });
+
+// A mouse drag ends in a click, whereas a phone cancels the press.
+const MAX_CLICK_TRAVEL = 10;
+let pointerDown = { x: 0, y: 0 };
+addEventListener('pointerdown', event => (pointerDown = event), { capture: true });
+addEventListener(
+  'click',
+  event => {
+    const travel = Math.hypot(event.x - pointerDown.x, event.y - pointerDown.y);
+    // A click from the keyboard has detail 0.
+    if (event.detail > 0 && travel > MAX_CLICK_TRAVEL) {
+      event.stopPropagation();
+    }
+  },
+  { capture: true },
+);

@@ -57,3 +57,8 @@ input,
 textarea {
   outline: none;
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}
