@@ -7,6 +7,8 @@ import { forEachChunk } from '../utils/scheduler';
 import { computeCumulativeGain } from './computeCumulativeGain';
 import { interpolateSeries } from './interpolateSeries';
 
+/** Closer passes of one waypoint are one stop, as where a stage ends and the next one starts. */
+const MIN_REVISIT_DISTANCE_M = 200;
 const CHUNK_SIZE = 500;
 
 type StopPlace = { kind: 'start' | 'finish' } | { kind: 'waypoint'; waypoint: Waypoint };
@@ -38,6 +40,7 @@ export async function buildItinerary(
   }
   const gainsM = await computeCumulativeGain(path);
   const stops: ItineraryStop[] = [];
+  const lastVisitsM = new Map<string, number>();
 
   function addStop(place: StopPlace, pointIndex: number, distanceM: number): void {
     const { coordinate, elevationM } = samplePath(path, distanceM, findSpan(path, pointIndex));
@@ -54,15 +57,17 @@ export async function buildItinerary(
 
   const addPasses = (start: number, end: number): void => {
     for (const { waypoint, pointIndex, distanceM } of passes.slice(start, end)) {
-      addStop({ kind: 'waypoint', waypoint }, pointIndex, distanceM);
+      if (distanceM - (lastVisitsM.get(waypoint.id) ?? -Infinity) >= MIN_REVISIT_DISTANCE_M) {
+        lastVisitsM.set(waypoint.id, distanceM);
+        addStop({ kind: 'waypoint', waypoint }, pointIndex, distanceM);
+      }
     }
   };
   addStop({ kind: 'start' }, 0, 0);
   await forEachChunk(passes.length, addPasses, CHUNK_SIZE);
   addStop({ kind: 'finish' }, path.pointCount - 1, path.distanceM);
 
-  const passedIds = new Set(passes.map(pass => pass.waypoint.id));
-  return { stops, offRouteWaypoints: waypoints.filter(({ id }) => !passedIds.has(id)) };
+  return { stops, offRouteWaypoints: waypoints.filter(({ id }) => !lastVisitsM.has(id)) };
 }
 
 /**

@@ -13,6 +13,7 @@ interface ScheduleFiguresProps {
   path: RoutePath;
   plan: RoutePlan;
   schedule: Schedule;
+  size?: 'large' | 'small';
   firstFigure: { label: string; value: string };
 }
 
@@ -21,6 +22,7 @@ export function ScheduleFigures({
   path,
   plan,
   schedule,
+  size,
   firstFigure,
 }: ScheduleFiguresProps): ReactElement {
   const { t } = useTranslation();
@@ -30,15 +32,17 @@ export function ScheduleFigures({
   const { sunsetMs } = computeDaylight(getLastCoordinate(path), schedule.startMs, finishMs);
   return (
     <View style={styles.figures}>
-      <Figure {...firstFigure} style={styles.figure} />
+      <Figure {...firstFigure} size={size} style={styles.figure} />
       <Figure
         label={finishDay ? `${t('plan.finish')} · ${finishDay}` : t('plan.finish')}
         value={formatTime(finishMs)}
+        size={size}
         style={styles.figure}
       />
       <Figure
         label={t('plan.sunset')}
         value={sunsetMs === null ? t('plan.noSunset') : formatTime(sunsetMs)}
+        size={size}
         style={styles.figure}
       />
     </View>

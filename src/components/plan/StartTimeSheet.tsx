@@ -30,7 +30,7 @@ export function StartTimeSheet({
 }: StartTimeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormatter();
-  const windowWidth = useWindowDimensions().width;
+  const isNarrow = useWindowDimensions().width < MIN_WEEK_ROW_WINDOW_WIDTH;
   const { startMs, localTime, epochDays, minHour, minMinute, changeTime } = useStartTimeDraft(plan);
   const formatClock = (hour: number, minute: number): string =>
     formatTime(hour * HOUR_MS + minute * MINUTE_MS, 'UTC');
@@ -50,6 +50,7 @@ export function StartTimeSheet({
     const accessibilityLabel = `${t('plan.startTime.hour')} ${label}`;
     return { value: hour, label, accessibilityLabel, isDisabled: hour < minHour };
   });
+  const hasDayPeriods = /\D/.test(hourOptions[0].label);
   const minuteOptions = range(0, 60, START_MINUTE_STEP).map(minute => ({
     value: minute,
     label: formatClock(localTime.hour, minute),
@@ -63,6 +64,7 @@ export function StartTimeSheet({
           path={detail.path}
           plan={plan}
           schedule={{ startMs, timeline: plan.timeline }}
+          size="small"
           firstFigure={{ label: t('plan.start'), value: formatTime(startMs, plan.timeZone) }}
         />
       )}
@@ -80,7 +82,7 @@ export function StartTimeSheet({
       <OptionGrid
         label={t('plan.startTime.day')}
         options={dayOptions}
-        columnCount={windowWidth < MIN_WEEK_ROW_WINDOW_WIDTH ? 4 : START_DAY_COUNT}
+        columnCount={isNarrow ? 4 : START_DAY_COUNT}
         selectedValue={localTime.epochDay}
         onSelect={epochDay => changeTime({ epochDay })}
       />
@@ -91,7 +93,7 @@ export function StartTimeSheet({
         <OptionGrid
           label={t('plan.startTime.hour')}
           options={hourOptions}
-          columnCount={6}
+          columnCount={isNarrow && hasDayPeriods ? 4 : 6}
           selectedValue={localTime.hour}
           onSelect={hour => changeTime({ hour })}
         />
@@ -109,5 +111,5 @@ export function StartTimeSheet({
 
 const styles = StyleSheet.create({
   hours: { gap: 8 },
-  footer: { gap: 12 },
+  footer: { gap: 12, paddingTop: 4 },
 });

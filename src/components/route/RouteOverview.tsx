@@ -101,7 +101,13 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
         </View>
         <RouteSheet
           sheet={sheet}
-          renderSummary={showPlan => <RouteSummary {...planProps} onShowPlan={showPlan} />}
+          renderSummary={showPlan => (
+            <RouteSummary
+              {...planProps}
+              isCompact={!sheet.sidePanelWidth && sheet.level === 'profile'}
+              onShowPlan={showPlan}
+            />
+          )}
           profile={
             <ElevationProfile
               detail={detail}

@@ -6,6 +6,8 @@ import { StatsCard } from './StatsCard';
 import { WaypointsOnlySummary } from './WaypointsOnlySummary';
 
 interface RouteSummaryProps extends PlanProps {
+  /** Leaves out the weather tiles, so that the map and the profile both have room. */
+  isCompact: boolean;
   onShowPlan: () => void;
 }
 
@@ -14,6 +16,7 @@ export function RouteSummary({
   detail: { route },
   plan,
   weather,
+  isCompact,
   onShowPlan,
 }: RouteSummaryProps): ReactElement {
   return (
@@ -23,7 +26,7 @@ export function RouteSummary({
       ) : (
         <WaypointsOnlySummary waypointCount={route.waypointCount} />
       )}
-      <WeatherStrip weather={weather} plan={plan} />
+      <WeatherStrip weather={weather} plan={plan} showsTiles={!isCompact} />
       <PlanLink plan={plan} hasDistance={route.stats.distanceM > 0} onPress={onShowPlan} />
     </>
   );

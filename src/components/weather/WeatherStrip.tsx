@@ -22,10 +22,16 @@ const SKELETON_TILE_HEIGHT = 96;
 interface WeatherStripProps {
   weather: RouteWeatherState;
   plan: RoutePlan;
+  /** Without the tiles, only the status and the credit remain. */
+  showsTiles: boolean;
 }
 
 /** The forecast of each sample location, in every state of the Weather overlay. */
-export function WeatherStrip({ weather, plan }: WeatherStripProps): ReactElement | null {
+export function WeatherStrip({
+  weather,
+  plan,
+  showsTiles,
+}: WeatherStripProps): ReactElement | null {
   const { t } = useTranslation();
   switch (weather.status) {
     case 'off':
@@ -33,35 +39,37 @@ export function WeatherStrip({ weather, plan }: WeatherStripProps): ReactElement
     case 'noLocations':
       return <Notice text={t('weather.noLocations')} />;
     case 'loading':
-      return <LoadingStrip />;
+      return <LoadingStrip showsTiles={showsTiles} />;
     case 'unavailable':
       return <WeatherNotice weather={weather} text={t('weather.unavailable')} />;
     default:
-      return <ForecastStrip weather={weather} plan={plan} />;
+      return <ForecastStrip weather={weather} plan={plan} showsTiles={showsTiles} />;
   }
 }
 
-function LoadingStrip(): ReactElement {
+function LoadingStrip({ showsTiles }: Pick<WeatherStripProps, 'showsTiles'>): ReactElement {
   const { t } = useTranslation();
   useAnnouncement(t('weather.loading'));
   return (
     <>
-      <View style={[styles.strip, styles.tiles, styles.skeleton]}>
-        {range(SKELETON_TILE_COUNT).map(index => (
-          <Skeleton
-            key={index}
-            width={MIN_TILE_WIDTH}
-            height={SKELETON_TILE_HEIGHT}
-            borderRadius={RADII.field}
-          />
-        ))}
-      </View>
+      {showsTiles && (
+        <View style={[styles.strip, styles.tiles, styles.skeleton]}>
+          {range(SKELETON_TILE_COUNT).map(index => (
+            <Skeleton
+              key={index}
+              width={MIN_TILE_WIDTH}
+              height={SKELETON_TILE_HEIGHT}
+              borderRadius={RADII.field}
+            />
+          ))}
+        </View>
+      )}
       <WeatherCaption text={t('weather.loading')} />
     </>
   );
 }
 
-function ForecastStrip({ weather, plan }: WeatherStripProps): ReactElement {
+function ForecastStrip({ weather, plan, showsTiles }: WeatherStripProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useRouteClock(plan);
   const { status, forecasts } = weather;
@@ -83,23 +91,25 @@ function ForecastStrip({ weather, plan }: WeatherStripProps): ReactElement {
     status === 'cached' ? t('weather.lastUpdated', { time: updateTime }) : t('weather.partial');
   return (
     <>
-      <ScrollView
-        horizontal
-        role="list"
-        aria-label={t('weather.title')}
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.tiles}
-      >
-        {forecasts.map(({ location, hour, arrivalMs }, index) => (
-          <WeatherTile
-            key={index}
-            location={location}
-            hour={hour}
-            arrivalText={arrivalMs === null ? null : formatTime(arrivalMs)}
-          />
-        ))}
-      </ScrollView>
+      {showsTiles && (
+        <ScrollView
+          horizontal
+          role="list"
+          aria-label={t('weather.title')}
+          showsHorizontalScrollIndicator={false}
+          style={styles.strip}
+          contentContainerStyle={styles.tiles}
+        >
+          {forecasts.map(({ location, hour, arrivalMs }, index) => (
+            <WeatherTile
+              key={index}
+              location={location}
+              hour={hour}
+              arrivalText={arrivalMs === null ? null : formatTime(arrivalMs)}
+            />
+          ))}
+        </ScrollView>
+      )}
       <WeatherCaption
         text={`${describeForecastTime()} · ${t('weather.updated', { time: updateTime })}`}
         notice={status === 'fresh' ? null : <WeatherNotice weather={weather} text={noticeText} />}

@@ -44,6 +44,12 @@ describe('buildItinerary', () => {
     expect(stops.map(stop => Math.round(stop.distanceM))).toEqual([0, 400, 3600, 4000]);
   });
 
+  it('lists a waypoint between two stages once', async () => {
+    const nextStage = buildSegment(buildNorthboundPoints([300, 300], 1000, 2000));
+    const itinerary = await createItinerary([ASCENT, nextStage], [placeWaypoint('Hut', 2000)]);
+    expect(listStopNames(itinerary)).toEqual(['start', 'Hut', 'finish']);
+  });
+
   it('puts a waypoint more than 100 m from the line off the route', async () => {
     const waypoints = [placeWaypoint('Near', 500, 95), placeWaypoint('Far', 500, 105)];
     expect((await createItinerary([ASCENT], waypoints)).offRouteWaypoints).toEqual([waypoints[1]]);
