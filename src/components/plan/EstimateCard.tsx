@@ -36,17 +36,17 @@ export function EstimateCard(props: PlanProps): ReactElement {
         </View>
       ) : (
         <View style={styles.row}>
-          <Figure {...estimate} style={styles.narrow} />
-          <Text variant="footnote" color="onSurfaceVariant" style={styles.wide}>
+          <Figure {...estimate} style={styles.figure} />
+          <Text variant="footnote" color="onSurfaceVariant" style={styles.prompt}>
             {t('plan.startTime.prompt')}
           </Text>
         </View>
       )}
       <View style={styles.row}>
-        <Text variant="footnote" color="onSurfaceVariant" style={[styles.narrow, styles.note]}>
+        <Text variant="footnote" color="onSurfaceVariant" style={styles.note}>
           {t(detail.route.stats.hasElevation ? 'plan.movingTime' : 'plan.movingTimeOnFlat')}
         </Text>
-        <View style={styles.wide}>
+        <View style={styles.stepper}>
           <SpeedStepper pace={plan.pace} />
         </View>
       </View>
@@ -64,7 +64,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 12,
   },
-  narrow: { flexGrow: 1, minWidth: 120 },
-  note: { flexBasis: 120 },
-  wide: { flexGrow: 1, flexBasis: 168 },
+  figure: { flexGrow: 1, minWidth: 120 },
+  prompt: { flexGrow: 1, flexBasis: 168 },
+  note: { flexGrow: 1, flexBasis: 120 },
+  stepper: { flexGrow: 1, minWidth: 168, maxWidth: '100%' },
 });
