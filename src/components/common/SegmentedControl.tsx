@@ -48,7 +48,12 @@ export function SegmentedControl<Value extends string>({
             style={styles.target}
           >
             <View style={[styles.option, isSelected && styles.thumb]}>
-              <Text variant="footnoteStrong" color={isSelected ? 'onSurface' : 'onSurfaceVariant'}>
+              <Text
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                variant="footnoteStrong"
+                color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
+              >
                 {option.label}
               </Text>
             </View>

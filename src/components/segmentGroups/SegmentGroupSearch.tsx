@@ -1,12 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SegmentGroup } from '../../services/segmentGroupSummaries';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { createSearchMatcher } from '../../utils/searchText';
 import { SearchField } from '../common/SearchField';
 import { StateMessage } from '../common/StateMessage';
+import { SheetList } from '../plan/SheetList';
 import { formatGroupName } from './formatGroupName';
 
 interface SegmentGroupSearchProps {
@@ -14,11 +13,9 @@ interface SegmentGroupSearchProps {
   renderRow: (group: SegmentGroup) => ReactElement;
 }
 
-/** A virtualized list of every group, filtered by name or number. */
+/** Every group under a field that filters by name or number, for a Sheet. */
 export function SegmentGroupSearch({ groups, renderRow }: SegmentGroupSearchProps): ReactElement {
-  const styles = useStyles();
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
   const matchingGroups = useMemo(() => {
@@ -27,34 +24,28 @@ export function SegmentGroupSearch({ groups, renderRow }: SegmentGroupSearchProp
   }, [groups, deferredQuery, t]);
 
   return (
-    <View style={[styles.container, { height }]}>
+    <>
       <View style={styles.search}>
         <SearchField label={t('stages.search')} value={query} onChangeText={setQuery} />
       </View>
-      {matchingGroups.length === 0 ? (
-        <StateMessage
-          icon="search"
-          title={t('stages.noMatchTitle')}
-          message={t('stages.noMatchMessage')}
-        />
-      ) : (
-        <FlashList
-          // Each query starts at the top of its results.
-          key={deferredQuery}
-          data={matchingGroups}
-          keyExtractor={group => String(group.groupIndex)}
-          renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
-          keyboardShouldPersistTaps="handled"
-          keyboardDismissMode="on-drag"
-        />
-      )}
-    </View>
+      <SheetList
+        // Each query starts at the top of its matches.
+        key={deferredQuery}
+        data={matchingGroups}
+        keyExtractor={group => String(group.groupIndex)}
+        renderItem={({ item }) => renderRow(item)}
+        ListEmptyComponent={
+          <StateMessage
+            icon="search"
+            title={t('stages.noMatchTitle')}
+            message={t('stages.noMatchMessage')}
+          />
+        }
+      />
+    </>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  // Shrinks from the window's height to the sheet's maximum, so filtering never moves the field.
-  container: { flexShrink: 1 },
-  search: { paddingHorizontal: 16, paddingBottom: 12 },
-  row: { borderTopWidth: 1, borderColor: colors.outline, paddingLeft: 2, paddingRight: 8 },
-}));
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: 14, paddingBottom: 8 },
+});

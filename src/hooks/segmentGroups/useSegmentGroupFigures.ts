@@ -33,6 +33,6 @@ export function useSegmentGroupFigures(
       value: formatElevation(stats.hasElevation ? stats.gainM : null),
       icon: 'mdi:arrow-top-right',
     },
-    { label: t('stages.estimatedTime'), value: formatDuration(durationS), icon: 'time-outline' },
+    { label: t('plan.estimatedTime'), value: formatDuration(durationS), icon: 'time-outline' },
   ];
 }

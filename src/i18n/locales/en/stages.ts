@@ -2,7 +2,6 @@ export const stages = {
   title: 'Stages',
   numberedName: 'Stage {{number}}',
   standaloneName: 'Stage {{number}} of {{routeName}}',
-  estimatedTime: 'Estimated time',
   plannedRoute: 'Planned route',
   notInTotals: 'Not in totals',
   selectHint: 'Shows the stage on the map',

@@ -4,7 +4,6 @@ export const stages: Translation['stages'] = {
   title: 'Etapas',
   numberedName: 'Etapa {{number}}',
   standaloneName: 'Etapa {{number}} de {{routeName}}',
-  estimatedTime: 'Tiempo estimado',
   plannedRoute: 'Ruta planificada',
   notInTotals: 'Fuera del total',
   selectHint: 'Muestra la etapa en el mapa',

@@ -4,7 +4,6 @@ export const stages: Translation['stages'] = {
   title: 'Etapas',
   numberedName: 'Etapa {{number}}',
   standaloneName: 'Etapa {{number}} de {{routeName}}',
-  estimatedTime: 'Tempo estimado',
   plannedRoute: 'Rota planejada',
   notInTotals: 'Fora do total',
   selectHint: 'Mostra a etapa no mapa',
