@@ -8,8 +8,8 @@ const CASING_WIDTH = 8;
 const HIGHLIGHT_WIDTH = 16;
 const REMOVED_LINE_WIDTH = 3;
 /** In line widths. */
-const DASH_LENGTH = 2;
-const GAP_LENGTH = 1;
+const DASH_LENGTH = 2.25;
+const GAP_LENGTH = 0.75;
 
 export const DASH_PERIOD = (DASH_LENGTH + GAP_LENGTH) * LINE_WIDTH;
 

@@ -37,6 +37,7 @@ export function PreviewMapView(props: MapViewProps): ReactElement {
 function StyledMap(props: StyledMapProps): ReactElement {
   const { targetCamera, appliedCameraRef, sources, markers, cursor } = props;
   const containerRef = useRef<HTMLDivElement>(null);
+  const hasDrawnRef = useRef(false);
   const [loadedMap, setLoadedMap] = useState<MapLibreMap | null>(null);
   const getProps = useEffectEvent(() => props);
 
@@ -51,6 +52,7 @@ function StyledMap(props: StyledMapProps): ReactElement {
       onLongPress: coordinate => getProps().onLongPress(coordinate),
     });
     map.on('style.load', () => setLoadedMap(map));
+    map.on('idle', () => (hasDrawnRef.current = true));
     map.on('movestart', event => event.originalEvent && getProps().onGestureStart());
     map.on('moveend', () => {
       const { lat, lng } = map.getCenter();
@@ -70,7 +72,8 @@ function StyledMap(props: StyledMapProps): ReactElement {
   useEffect(() => {
     if (loadedMap && appliedCameraRef.current !== targetCamera) {
       appliedCameraRef.current = targetCamera;
-      loadedMap.easeTo({ ...targetCamera, duration: getProps().cameraDurationMs });
+      const duration = hasDrawnRef.current ? getProps().cameraDurationMs : 0;
+      loadedMap.easeTo({ ...targetCamera, duration });
     }
   }, [loadedMap, targetCamera, appliedCameraRef]);
 

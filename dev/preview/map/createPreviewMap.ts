@@ -27,6 +27,8 @@ export function createPreviewMap(
     ...camera,
     minZoom: MIN_ZOOM,
     maxZoom: MAX_ZOOM,
+    // Each frame of a label's fade is slow where Chromium renders in software.
+    fadeDuration: 0,
     attributionControl: false,
     dragRotate: false,
     touchPitch: false,
