@@ -6,5 +6,5 @@ export const ACTIVITY_ICONS: Record<ActivityHint, IconName> = {
   cycling: 'mdi:bike',
   running: 'mdi:run',
   travel: 'mdi:bag-suitcase',
-  unknown: 'mdi:map-marker-distance',
+  unknown: 'mdi:arrow-left-right',
 };

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useFormatter } from '../../context/SettingsContext';
 import { SORT_KEYS } from '../../hooks/library/sortRoutes';
@@ -12,6 +12,8 @@ import { SearchField } from '../common/SearchField';
 import { Text } from '../common/Text';
 
 const DIRECTION_ICONS = { ascending: 'arrow-up', descending: 'arrow-down' } as const;
+/** In a narrower window the route count does not fit beside the chips. */
+const MIN_WIDTH_FOR_COUNT = 360;
 
 interface FilterBarProps {
   filter: RouteFilter;
@@ -23,6 +25,7 @@ export function FilterBar({ filter }: FilterBarProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
+  const { width, fontScale } = useWindowDimensions();
   const isWide = useColumnCount() > 1;
   const { order } = filter;
   const count = filter.visibleRoutes.length;
@@ -37,7 +40,14 @@ export function FilterBar({ filter }: FilterBarProps): ReactElement {
             onChangeText={filter.setQuery}
           />
         </View>
-        <View style={[styles.sorting, isWide && styles.column]}>
+        <ScrollView
+          horizontal
+          alwaysBounceHorizontal={false}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          style={isWide && styles.column}
+          contentContainerStyle={styles.sorting}
+        >
           <View role="radiogroup" aria-label={t('library.sortBy')} style={styles.chips}>
             {SORT_KEYS.map(key => (
               <Chip
@@ -53,10 +63,12 @@ export function FilterBar({ filter }: FilterBarProps): ReactElement {
               />
             ))}
           </View>
-          <Text aria-live="polite" variant="footnote" color="onSurfaceVariant" style={styles.count}>
-            {t('library.routeCount', { count, number: formatNumber(count) })}
-          </Text>
-        </View>
+          {width >= MIN_WIDTH_FOR_COUNT * fontScale && (
+            <Text aria-live="polite" variant="footnote" color="onSurfaceVariant">
+              {t('library.routeCount', { count, number: formatNumber(count) })}
+            </Text>
+          )}
+        </ScrollView>
       </View>
     </View>
   );
@@ -67,7 +79,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { rowGap: 6, columnGap: 8, paddingHorizontal: 12, paddingTop: 12, paddingBottom: 8 },
   wideContent: { flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
   column: { flex: 1 },
-  sorting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  chips: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
-  count: { paddingLeft: 4 },
+  sorting: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  chips: { flexDirection: 'row', gap: 8 },
 }));

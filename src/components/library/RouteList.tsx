@@ -30,7 +30,10 @@ export function RouteList({
   const [swipedRouteId, setSwipedRouteId] = useState<string | null>(null);
   const isSelecting = selectedIds !== null;
 
-  useEffect(() => listRef.current?.scrollToTop({ animated: false }), [query, order]);
+  useEffect(() => {
+    setSwipedRouteId(null);
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query, order]);
 
   const handleSwipedChange = useCallback((routeId: string, isSwiped: boolean) => {
     if (isSwiped) {

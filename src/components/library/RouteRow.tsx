@@ -90,9 +90,8 @@ export const RouteRow = memo(function RouteRow({
         aria-checked={isSelecting ? isSelected : undefined}
         accessibilityActions={isSelecting ? [] : accessibilityActions}
         onAccessibilityAction={handleAccessibilityAction}
-        // The touch that swipes the row must not also press it.
-        onPress={isSwiped ? undefined : handlePress}
-        onLongPress={isSwiped ? undefined : handleLongPress}
+        onPress={handlePress}
+        onLongPress={handleLongPress}
         style={[styles.card, isSelected && styles.selected]}
       >
         <RouteSummary route={route} trailing={isSelecting ? checkbox : chevron} />

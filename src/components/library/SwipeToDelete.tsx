@@ -14,7 +14,7 @@ const FADE_DISTANCE = 48;
 interface SwipeToDeleteProps {
   itemId: string;
   isEnabled: boolean;
-  /** True from the start of a swipe until the row has closed. Changing it to false closes the row. */
+  /** Changing it to false closes the row. Only a swipe opens it. */
   isSwiped: boolean;
   onSwipedChange: (itemId: string, isSwiped: boolean) => void;
   onDelete: () => void;
@@ -50,8 +50,8 @@ export function SwipeToDelete({
       ref={swipeableRef}
       enabled={isEnabled}
       overshootFriction={8}
-      onSwipeableOpenStartDrag={() => onSwipedChange(itemId, true)}
-      onSwipeableClose={() => onSwipedChange(itemId, false)}
+      onSwipeableWillOpen={() => onSwipedChange(itemId, true)}
+      onSwipeableWillClose={() => onSwipedChange(itemId, false)}
       containerStyle={styles.container}
       childrenContainerStyle={styles.content}
       renderRightActions={(_, offsetX) => (

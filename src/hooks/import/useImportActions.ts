@@ -57,7 +57,7 @@ export function useImportActions(): ImportActions {
     openRoute(outcome.route);
     const text = formatWarnings(outcome.warnings);
     if (text !== '') {
-      showSnackbar({ text });
+      showSnackbar({ text, action: { label: t('common.close'), onPress: hideSnackbar } });
     }
   }
 
