@@ -44,6 +44,7 @@ export function ExportSheet({
   const [options, setOptions] = useState<ExportOptions>({});
   const { summary, loadContent } = useExportContent(detail, segments, name, options);
   const fileExport = useFileExport(onClose);
+  const isWriting = fileExport.progress !== null;
   const isKeyboardVisible = useIsKeyboardVisible();
   const { height } = useWindowDimensions();
   const hasActions = !isKeyboardVisible || height >= MIN_HEIGHT_FOR_KEYBOARD_ACTIONS;
@@ -68,47 +69,55 @@ export function ExportSheet({
       onClose={onClose}
       footer={hasActions && <ExportActions fileExport={fileExport} onExport={handleExport} />}
     >
-      <View style={styles.section}>
-        <FormatPicker selectedFormat={format} onSelect={setFormat} />
-        {summary?.losesTimestampsInKml && (format === 'kml' || format === 'kmz') && (
-          <Notice tone="warning" icon="time-outline" text={t('exporting.kmlDropsTimes')} />
-        )}
-      </View>
-      <FileNameField
-        inputRef={nameInputRef}
-        initialName={name}
-        name={fileName}
-        format={format}
-        summary={summary}
-        onChange={setFileName}
-      />
-      <View style={styles.section}>
-        {summary && (
-          <ExportOptionsCard
-            summary={summary}
-            options={options}
-            onChange={changes => setOptions(previous => ({ ...previous, ...changes }))}
-          />
-        )}
-        {segments ? (
-          <Notice text={t('exporting.sensorData')} />
-        ) : (
-          <Card>
-            <ListRow
-              aria-label={t('exporting.shareOriginal')}
-              accessibilityHint={t('exporting.shareOriginalHint')}
-              title={t('exporting.shareOriginal')}
-              subtitle={t('exporting.shareOriginalHint')}
-              icon="document-outline"
-              onPress={handleShareOriginal}
+      <View
+        aria-hidden={isWriting}
+        collapsable={false}
+        style={[styles.form, isWriting && styles.disabled]}
+      >
+        <View style={styles.section}>
+          <FormatPicker selectedFormat={format} onSelect={setFormat} />
+          {summary?.losesTimestampsInKml && (format === 'kml' || format === 'kmz') && (
+            <Notice tone="warning" icon="time-outline" text={t('exporting.kmlDropsTimes')} />
+          )}
+        </View>
+        <FileNameField
+          inputRef={nameInputRef}
+          initialName={name}
+          name={fileName}
+          format={format}
+          summary={summary}
+          onChange={setFileName}
+        />
+        <View style={styles.section}>
+          {summary && (
+            <ExportOptionsCard
+              summary={summary}
+              options={options}
+              onChange={changes => setOptions(previous => ({ ...previous, ...changes }))}
             />
-          </Card>
-        )}
+          )}
+          {segments ? (
+            <Notice text={t('exporting.sensorData')} />
+          ) : (
+            <Card>
+              <ListRow
+                aria-label={t('exporting.shareOriginal')}
+                accessibilityHint={t('exporting.shareOriginalHint')}
+                title={t('exporting.shareOriginal')}
+                subtitle={t('exporting.shareOriginalHint')}
+                icon="document-outline"
+                onPress={handleShareOriginal}
+              />
+            </Card>
+          )}
+        </View>
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  form: { gap: 16 },
+  disabled: { opacity: 0.45, pointerEvents: 'none' },
   section: { gap: 8 },
 });

@@ -105,6 +105,13 @@ describe('a slow or failed write', () => {
     expect(await screen.findByRole('progressbar', { name: 'Writing the file…' })).toBeOnTheScreen();
   });
 
+  it('disables the form, whose changes would not reach the file', async () => {
+    suspendWrites(await openExportSheet());
+    await pressControl('Export');
+    await screen.findByRole('progressbar', { name: 'Writing the file…' });
+    expect(screen.queryByRole('radio', { name: 'KMZ' })).not.toBeOnTheScreen();
+  });
+
   it('shares nothing and reports no error after Cancel', async () => {
     const adapters = await openExportSheet();
     const resumeWrites = suspendWrites(adapters);
