@@ -75,7 +75,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   readout: {
     flexGrow: 1,
     flexShrink: 1,
-    marginHorizontal: -8,
+    marginHorizontal: -12,
     paddingVertical: 4,
     pointerEvents: 'none',
   },

@@ -1,8 +1,6 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import type { LineHandle } from '../../hooks/editing/LineHandle';
-import type { LineOptions } from '../../hooks/map/useLineSources';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStackNavigation } from '../../navigation/screenParams';
 import { AppBar } from '../common/AppBar';
@@ -13,15 +11,15 @@ import { UnsavedEditGuard } from '../common/UnsavedEditGuard';
 import { MapHint } from '../map/MapHint';
 import { ProfileChart } from '../profile/ProfileChart';
 import { HandleSteppers } from './HandleSteppers';
-import { LineEditorMap } from './LineEditorMap';
+import { LineEditorMap, type LineEditorMapProps } from './LineEditorMap';
 import { ProfileHandles } from './ProfileHandles';
 
-/** Keeps the fitted route below the hint. */
-const MAP_TOP_INSET = 44;
+const HINT_HEIGHT = 44;
+/** In a shorter window the route needs the whole map. */
+const MIN_HINT_WINDOW_HEIGHT = 640;
 
-interface LineEditorProps extends LineOptions {
+interface LineEditorProps extends Omit<LineEditorMapProps, 'insets'> {
   title: string;
-  handles: LineHandle[];
   /** A side effect of the edit that the user should know before applying it. */
   notice?: string;
   /** Why the handles cannot go further or the edit cannot apply. Shown over the map. */
@@ -36,18 +34,18 @@ interface LineEditorProps extends LineOptions {
 /** The screen that Trim, Split and Move start share: handles on a map and on a profile. */
 export function LineEditor({
   title,
-  handles,
   notice,
   limitMessage,
   canApply,
   hasUnsavedEdit,
   onApply,
   children,
-  ...lineOptions
+  ...mapProps
 }: LineEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { detail, keptRange } = lineOptions;
+  const { detail, handles, keptRange } = mapProps;
+  const showsDragHint = useWindowDimensions().height >= MIN_HINT_WINDOW_HEIGHT;
   useAnnouncement(limitMessage);
 
   // Cancel leaves without a question, so it unmounts UnsavedEditGuard first.
@@ -65,13 +63,13 @@ export function LineEditor({
         renderMap={insets => (
           <>
             <LineEditorMap
-              {...lineOptions}
-              handles={handles}
-              insets={{ ...insets, top: MAP_TOP_INSET }}
+              {...mapProps}
+              insets={{ ...insets, top: showsDragHint ? HINT_HEIGHT : 0 }}
             />
             {limitMessage ? (
               <MapHint icon="information-circle-outline" text={limitMessage} />
             ) : (
+              showsDragHint &&
               !hasUnsavedEdit && (
                 <MapHint icon="move" text={t('editing.dragHint', { count: handles.length })} />
               )

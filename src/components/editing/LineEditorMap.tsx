@@ -13,8 +13,10 @@ import { MapHandle } from './MapHandle';
 /** Two discs overlap on a fitted map when they are within this fraction of the route's diagonal. */
 const OVERLAP_FRACTION = 0.06;
 
-interface LineEditorMapProps extends LineOptions {
+export interface LineEditorMapProps extends LineOptions {
   handles: LineHandle[];
+  showsWaypoints?: boolean;
+  showsArrows?: boolean;
   insets: Partial<EdgePadding>;
 }
 
@@ -58,7 +60,6 @@ export function LineEditorMap({ handles, ...mapProps }: LineEditorMapProps): Rea
       // A later marker takes the touch, and the raised finish's stem lies behind the start.
       markers={markers.reverse()}
       showsEndpoints={false}
-      showsArrows={isSingleHandle}
       onPress={isSingleHandle ? coordinate => snapHandle(handles[0], coordinate, 'tap') : undefined}
     />
   );

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: '50%',
     bottom: 0,
-    width: 5,
+    width: 6,
     borderWidth: 1,
     borderColor: MARKER_COLORS.outline,
     backgroundColor: MARKER_COLORS.fill,

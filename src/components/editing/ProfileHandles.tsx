@@ -14,6 +14,7 @@ import { useHandleControls } from '../../hooks/editing/useHandleControls';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import type { RoutePath } from '../../types/geometry';
+import { clamp } from '../../utils/math';
 import type { Plot } from '../profile/createPlot';
 
 const GRIP_WIDTH = 20;
@@ -36,10 +37,11 @@ export function ProfileHandles({ path, plot, handles }: ProfileHandlesProps): Re
   const lineXs = handles.map(
     handle => TOUCH_RADIUS + plot.distanceScale(path.cumDist[handle.pointIndex]),
   );
-  const gripXs = separateGrips(lineXs);
+  const gripXs = positionGrips(lineXs, plot.width);
 
-  function findNearestHandleIndex(x: number): number {
-    return minIndex(gripXs, gripX => Math.abs(gripX - x));
+  function findNearestGrip(x: number): { handleIndex: number; isTouched: boolean } {
+    const handleIndex = minIndex(gripXs, gripX => Math.abs(gripX - x));
+    return { handleIndex, isTouched: Math.abs(gripXs[handleIndex] - x) <= TOUCH_RADIUS };
   }
 
   function moveHandle(handleIndex: number, x: number): void {
@@ -50,20 +52,23 @@ export function ProfileHandles({ path, plot, handles }: ProfileHandlesProps): Re
   // A vertical drag fails this gesture and scrolls the panel instead.
   const gesture = useCompetingGestures(
     usePanGesture({
-      testID: 'profile-handle-drag',
-      runOnJS: true,
+      disableReanimated: true,
       activeOffsetX: [-4, 4],
       failOffsetY: [-12, 12],
       onBegin: ({ x }) => {
-        const handleIndex = findNearestHandleIndex(x);
-        const isOnGrip = Math.abs(gripXs[handleIndex] - x) <= TOUCH_RADIUS;
-        dragRef.current = { handleIndex, offsetX: isOnGrip ? lineXs[handleIndex] - x : 0 };
+        const { handleIndex, isTouched } = findNearestGrip(x);
+        dragRef.current = { handleIndex, offsetX: isTouched ? lineXs[handleIndex] - x : 0 };
       },
       onUpdate: ({ x }) => moveHandle(dragRef.current.handleIndex, x + dragRef.current.offsetX),
     }),
     useTapGesture({
-      runOnJS: true,
-      onActivate: ({ x }) => moveHandle(findNearestHandleIndex(x), x),
+      disableReanimated: true,
+      onActivate: ({ x }) => {
+        const { handleIndex, isTouched } = findNearestGrip(x);
+        if (!isTouched) {
+          moveHandle(handleIndex, x);
+        }
+      },
     }),
   );
 
@@ -91,14 +96,17 @@ export function ProfileHandles({ path, plot, handles }: ProfileHandlesProps): Re
   );
 }
 
-/** Pushes two grips apart until they no longer overlap, so that both stay visible. */
-function separateGrips(lineXs: number[]): number[] {
-  if (lineXs.length < 2) {
-    return lineXs;
+/** Returns the grips' centres: on their lines, but inside the plot and clear of each other. */
+function positionGrips(lineXs: number[], plotWidth: number): number[] {
+  const clampToPlot = (x: number, margin: number): number =>
+    clamp(x, TOUCH_RADIUS + margin, TOUCH_RADIUS + plotWidth - margin);
+  const gripXs = lineXs.map(x => clampToPlot(x, GRIP_WIDTH / 2));
+  if (gripXs.length < 2) {
+    return gripXs;
   }
-  const [leftX, rightX] = lineXs;
-  const shift = Math.max(GRIP_WIDTH - (rightX - leftX), 0) / 2;
-  return [leftX - shift, rightX + shift];
+  const [leftX, rightX] = gripXs;
+  const middleX = clampToPlot((leftX + rightX) / 2, GRIP_WIDTH);
+  return [Math.min(leftX, middleX - GRIP_WIDTH / 2), Math.max(rightX, middleX + GRIP_WIDTH / 2)];
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({

@@ -13,10 +13,10 @@ const ITEM_ICONS = {
   reverse: 'swap-horizontal-outline',
   trim: 'cut-outline',
   export: 'share-outline',
-  split: 'mdi:arrow-split-vertical',
+  split: 'git-commit-outline',
   moveStart: 'flag-outline',
   duplicate: 'copy-outline',
-  restore: 'mdi:restore',
+  restore: 'arrow-undo-outline',
   delete: 'trash-outline',
 } satisfies Record<string, IconName>;
 

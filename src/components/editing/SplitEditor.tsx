@@ -46,6 +46,7 @@ export function SplitEditor({ initialDetail, styleId }: EditorProps): ReactEleme
       styleId={styleId}
       handles={[handle]}
       keptRange={groupRange ?? getFullRange(path)}
+      showsArrows={false}
       limitMessage={groupRange ? undefined : t('editing.split.atBoundary')}
       canApply={groupRange !== undefined}
       hasUnsavedEdit={hasMoved && !isSaved}

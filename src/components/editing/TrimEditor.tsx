@@ -31,6 +31,8 @@ export function TrimEditor({ initialDetail, styleId }: EditorProps): ReactElemen
       styleId={styleId}
       handles={handles}
       keptRange={keptRange}
+      showsWaypoints={false}
+      showsArrows={false}
       notice={
         excludedGroupCount > 0
           ? t('editing.trim.excludedNotice', { count: excludedGroupCount })
