@@ -18,7 +18,7 @@ const MAX_BIN_COUNT = 5_000;
 /** Bins this short, in points, look like a continuous gradient. */
 const GRADIENT_BIN_LENGTH = 3;
 
-export interface LineAppearance {
+interface LineAppearance {
   coloring: LineColoring;
   plainColor: string;
   /** Colour runs are long enough to see at this zoom. */

@@ -13,7 +13,7 @@ const GRADE_SAMPLE_COUNT = 5;
 const ELEVATION_STEP_COUNT = 48;
 const BIN_CHUNK_SIZE = 200;
 
-export interface ColorRun extends DistanceRange {
+interface ColorRun extends DistanceRange {
   color: string;
 }
 

@@ -26,7 +26,7 @@ export interface LinePieces {
   geoJson: string;
 }
 
-export interface PieceSelection {
+interface PieceSelection {
   /** The range contains all of each piece strictly between these two. */
   firstPieceIndex: number;
   lastPieceIndex: number;

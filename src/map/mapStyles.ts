@@ -29,7 +29,7 @@ export type AnchorLayerId = (typeof ANCHOR_LAYER_IDS)[number];
 /** The images that layers name in icon-image. Each adapter registers them from src/assets/map. */
 export type MapImageId = 'arrow' | 'peak' | 'hut';
 
-export interface MapCredit {
+interface MapCredit {
   name: string;
   url: string;
 }

@@ -13,7 +13,7 @@ const GAP_LENGTH = 0.75;
 
 export const DASH_PERIOD = (DASH_LENGTH + GAP_LENGTH) * LINE_WIDTH;
 
-export type LineLayer = Extract<MapLayer, { type: 'line' }> & { filter?: ExpressionSpecification };
+type LineLayer = Extract<MapLayer, { type: 'line' }> & { filter?: ExpressionSpecification };
 type LineColor = string | ExpressionSpecification;
 
 /** isDimmed draws the whole line as removed, for the kept layers to cover. */

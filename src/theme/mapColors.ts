@@ -39,7 +39,7 @@ export const ELEVATION_RAMP = {
   locations: [0, 1 / 3, 2 / 3, 1],
 };
 
-export interface StylePictureColors {
+interface StylePictureColors {
   ground: string;
   wood: string;
   summit: string;

@@ -16,7 +16,10 @@ import { MapScaleBar } from './MapScaleBar';
 import { MapText } from './MapText';
 import { SlopeLegend } from './SlopeLegend';
 
-export const LEGEND_HEIGHT = 28;
+const CARD_HEIGHT = 28;
+const CARD_GAP = 4;
+/** The height that each legend or notice takes from the top of the map. */
+export const CARD_ROW_HEIGHT = CARD_HEIGHT + CARD_GAP;
 
 interface MapControlsProps {
   styleId: MapStyleId;
@@ -88,10 +91,10 @@ export function MapControls({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   controls: { position: 'absolute', pointerEvents: 'box-none' },
-  top: { alignItems: 'flex-start', gap: 8, paddingHorizontal: 12, pointerEvents: 'none' },
+  top: { alignItems: 'flex-start', gap: CARD_GAP, paddingHorizontal: 12, pointerEvents: 'none' },
   card: {
     maxWidth: '100%',
-    minHeight: LEGEND_HEIGHT,
+    minHeight: CARD_HEIGHT,
     justifyContent: 'center',
     paddingHorizontal: 10,
     paddingVertical: 4,

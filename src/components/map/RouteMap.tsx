@@ -15,7 +15,7 @@ import { wrapCoordinate } from '../../map/mercator';
 import { findPressedWaypoint } from '../../map/waypointPlacement';
 import type { Bounds, Coordinate } from '../../types/geometry';
 import type { Waypoint } from '../../types/route';
-import { LEGEND_HEIGHT, MapControls } from './MapControls';
+import { CARD_ROW_HEIGHT, MapControls } from './MapControls';
 import { MarkerDragTarget } from './MarkerDragTarget';
 
 const CAMERA_DURATION_MS = 250;
@@ -42,15 +42,16 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const { top = 0, right = 0, bottom = 0, left = 0 } = props.insets ?? {};
   const insets = { top, right, bottom, left };
   const waypoints = showsWaypoints ? props.detail.waypoints : NO_WAYPOINTS;
-  const legendHeight = lineColoring === 'plain' ? 0 : LEGEND_HEIGHT;
 
   const { MapView } = useAdapters();
   const { units } = useSettings();
   const isMotionReduced = useReducedMotion();
   const { hasTileError, handleTileError, clearTileError } = useTileError(styleId);
+  const cardCount = [lineColoring !== 'plain', hasTileError].filter(Boolean).length;
+  const cardsHeight = cardCount * CARD_ROW_HEIGHT;
   const [size, handleLayout] = useLayoutSize(useWindowDimensions());
   const { camera, targetCamera, fitRoute, handleGestureStart, handleCameraChange } = useRouteCamera(
-    { bounds: route.bounds, waypoints, focus, size, insets, legendHeight },
+    { bounds: route.bounds, waypoints, focus, size, insets, cardsHeight },
   );
   const viewport = { ...camera, ...size };
   const zoomLevel = Math.floor(camera.zoom);

@@ -16,7 +16,8 @@ interface RouteCameraOptions {
   focus: Bounds | null;
   size: MapSize;
   insets: EdgePadding;
-  legendHeight: number;
+  /** The height of the legend and the notice, which lie below insets.top. */
+  cardsHeight: number;
 }
 
 interface RouteCamera {
@@ -33,16 +34,16 @@ interface RouteCamera {
  * as an edit or a legend, refits only while the user has not moved the map.
  */
 export function useRouteCamera(options: RouteCameraOptions): RouteCamera {
-  const { bounds, waypoints, focus, size, insets, legendHeight } = options;
+  const { bounds, waypoints, focus, size, insets, cardsHeight } = options;
   const { top, right, bottom, left } = insets;
   const padding = useMemo(
     () => ({
-      top: top + legendHeight + FIT_MARGIN,
+      top: top + cardsHeight + FIT_MARGIN,
       right: right + FIT_MARGIN,
       bottom: bottom + BOTTOM_FIT_MARGIN,
       left: left + FIT_MARGIN,
     }),
-    [top, right, bottom, left, legendHeight],
+    [top, right, bottom, left, cardsHeight],
   );
   const routeCamera = useMemo(
     () => computeFitCamera(bounds, listPinBoxes(waypoints), size, padding),
