@@ -1,3 +1,4 @@
+import './disablePerformanceTracks';
 import './browserQuirks';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
