@@ -54,7 +54,7 @@ export function SegmentGroupMenu({ detail, group, onClose }: SegmentGroupMenuPro
         <Sheet title={name} leading={<SegmentGroupNumber group={group} />} onClose={onClose}>
           <Card>
             <ListRow
-              icon="pencil-outline"
+              icon="mdi:pencil-outline"
               title={t('stages.rename')}
               onPress={() => setModal('rename')}
             />
