@@ -19,3 +19,16 @@ addEventListener(
   },
   { capture: true },
 );
+
+// Below its full height, bottom-sheet's browser build cancels every touchmove that reaches it,
+// which would keep a horizontal list inside it from scrolling.
+addEventListener(
+  'touchmove',
+  event => {
+    const list = event.target instanceof Element && event.target.closest('[role="list"]');
+    if (list && list.scrollWidth > list.clientWidth) {
+      event.stopPropagation();
+    }
+  },
+  { capture: true },
+);

@@ -2,7 +2,7 @@ import { getTimes } from 'suncalc';
 import { DAY_MS } from '../constants/time';
 import type { Coordinate } from '../types/geometry';
 
-export interface Daylight {
+interface Daylight {
   /** The light at the finish. */
   status: 'daylight' | 'afterSunset' | 'beforeSunrise' | 'polarNight';
   /** null when the sun does not set that day. */

@@ -1,4 +1,4 @@
-export type RelativeWind = 'headwind' | 'crosswind' | 'tailwind';
+type RelativeWind = 'headwind' | 'crosswind' | 'tailwind';
 
 /** windDirectionDeg is where the wind comes from; headingDeg is where the traveller goes. */
 export function getRelativeWind(windDirectionDeg: number, headingDeg: number): RelativeWind {

@@ -1,8 +1,7 @@
 import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/SettingsContext';
 import { useRouteClock } from '../../hooks/plan/useRouteClock';
 import type { RoutePlan } from '../../hooks/plan/useRoutePlan';

@@ -157,7 +157,7 @@ describe('the itinerary', () => {
 
   it('moves the map to a waypoint off the route', async () => {
     await renderPlan();
-    await pressControl(/^Lake 47/);
+    await pressControl(/^47\.02698, /);
     await expectCameraLongitude(offsetCoordinate(3000, 2000).lon);
   });
 
@@ -183,7 +183,7 @@ describe('the itinerary', () => {
     await pressControl('Search waypoints');
     await screen.findByRole('searchbox');
     await fillField('Search waypoints', 'hutte 437');
-    await pressControl(/^Hütte 437 47/);
+    await pressControl(/Hütte 437/);
     await expectCameraLongitude(offsetCoordinate(0, 43_700).lon);
   });
 });
