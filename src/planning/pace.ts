@@ -6,7 +6,7 @@ export interface Pace {
   flatSpeedKmh: number;
 }
 
-export const DEFAULT_FLAT_SPEEDS_KMH: Record<Activity, number> = {
+const DEFAULT_FLAT_SPEEDS_KMH: Record<Activity, number> = {
   hiking: 4.2,
   cycling: 22,
   running: 10,
