@@ -3,6 +3,7 @@ import './browserQuirks';
 import { createRoot } from 'react-dom/client';
 import { App } from '../../App';
 import { createPreviewAdapters } from './createPreviewAdapters';
+import { installFontScale } from './installFontScale';
 
 async function startPreview(root: HTMLElement): Promise<void> {
   // On a desktop the page embeds itself, so that the app measures a phone-sized window.
@@ -12,6 +13,7 @@ async function startPreview(root: HTMLElement): Promise<void> {
     );
     return;
   }
+  installFontScale();
   const adapters = await createPreviewAdapters(new URLSearchParams(location.search));
   // Playwright listens for this event to inject faults.
   dispatchEvent(new CustomEvent('adapterscreated', { detail: adapters }));

@@ -52,9 +52,10 @@ iframe {
   box-shadow: 0 12px 48px rgb(0 0 0 / 35%);
 }
 
-/* A phone draws no focus ring around a text input. */
 input,
 textarea {
+  text-size-adjust: calc(var(--font-scale) * 100%);
+  /* A phone draws no focus ring around a text input. */
   outline: none;
 }
 

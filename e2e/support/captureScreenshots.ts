@@ -22,10 +22,19 @@ export async function captureScreenshots(page: Page, name: string) {
   }
 }
 
-/** Imitates the system's largest text size, which leaves icons as they are. Call after page.goto. */
+/** Imitates a system text size of 200%. Call it after page.goto. */
 export function doubleTextSize(page: Page) {
-  return page.addStyleTag({
-    content: `body { text-size-adjust: 200% }
-      [style*="Ionicons"], [style*="MaterialDesignIcons"], svg { text-size-adjust: 100% }`,
+  return page.evaluate(() => {
+    document.body.style.setProperty('--font-scale', '2');
+    visualViewport?.dispatchEvent(new Event('resize'));
   });
+}
+
+/** Imitates the status bar, the home bar and the notch. Call it before page.goto. */
+export async function setSafeAreaInsets(
+  page: Page,
+  insets: { top?: number; right?: number; bottom?: number; left?: number },
+) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }
