@@ -1,6 +1,6 @@
 import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import type { TaskOptions } from '../types/task';
-import { yieldOrCancel } from './taskSteps';
+import { yieldOrCancel } from '../utils/taskSteps';
 
 /** Receives the consecutive chunks of a file. */
 export type ByteSink = (bytes: Uint8Array) => Promise<void>;

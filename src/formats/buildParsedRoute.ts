@@ -8,6 +8,7 @@ import type { ParsedRoute } from '../types/parsedRoute';
 import type { SegmentDraft, WaypointDraft } from '../types/route';
 import type { TaskOptions } from '../types/task';
 import { forEachChunk } from '../utils/scheduler';
+import { yieldOrCancel } from '../utils/taskSteps';
 import { truncateText } from '../utils/truncateText';
 import { removeRouteExtension } from './fileNames';
 import { ImportError } from './ImportError';
@@ -18,7 +19,6 @@ import {
   type LineGroup,
   type RouteDocument,
 } from './RouteDocument';
-import { yieldOrCancel } from './taskSteps';
 
 /** Translated names for what a file leaves unnamed. */
 export interface FallbackNames {

@@ -1,9 +1,9 @@
 import type { TaskOptions } from '../types/task';
+import { yieldOrCancel } from '../utils/taskSteps';
 import { extractGpxPoints } from './gpx/extractGpxPoints';
 import { extractCoordinates } from './kml/extractCoordinates';
 import { extractTrackSamples } from './kml/trackSamples';
 import { PointRuns, type ExtractRun } from './points/PointRuns';
-import { yieldOrCancel } from './taskSteps';
 import { XmlScanner } from './xml/XmlScanner';
 
 /** Keyed by the local names of the parent and of the first element of a run. */

@@ -1,10 +1,10 @@
 import type { ParsedRoute } from '../types/parsedRoute';
 import { throwIfAborted } from '../utils/CancellationError';
+import { throttleProgress } from '../utils/taskSteps';
 import { buildParsedRoute, type FallbackNames, type ParseOptions } from './buildParsedRoute';
 import { ImportError } from './ImportError';
 import { parseKmz } from './kmz/parseKmz';
 import { parseXmlRoute } from './parseXmlRoute';
-import { throttleProgress } from './taskSteps';
 
 export type { FallbackNames, ParseOptions };
 

@@ -1,9 +1,9 @@
 import type { TaskOptions } from '../types/task';
+import { createSubtask } from '../utils/taskSteps';
 import { extractPointRuns } from './extractPointRuns';
 import { parseGpx } from './gpx/parseGpx';
 import { parseKml } from './kml/parseKml';
 import type { RouteDocument } from './RouteDocument';
-import { createSubtask } from './taskSteps';
 import { decodeXml, isUtf16 } from './xml/decodeXml';
 import { parseXml } from './xml/parseXml';
 

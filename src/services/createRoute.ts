@@ -3,6 +3,7 @@ import { insertRoute } from '../database/routeRepository';
 import { replaceSegments } from '../database/segmentRepository';
 import { replaceWaypoints } from '../database/waypointRepository';
 import { measureSegments } from '../geometry/measureSegments';
+import { summarizeRoute } from '../geometry/summarizeRoute';
 import type { StorageAdapters } from '../platform/PlatformAdapters';
 import type { ParsedRoute } from '../types/parsedRoute';
 import type { Route } from '../types/route';
@@ -10,7 +11,6 @@ import { throwIfAborted } from '../utils/CancellationError';
 import { assignWaypointIds } from './assignWaypointIds';
 import { commitWithFileMoves } from './storage/commitWithFileMoves';
 import { getOriginalPath, ORIGINALS_DIRECTORY } from './storage/paths';
-import { summarizeRoute } from './summarizeRoute';
 
 export type RouteDraft = Omit<ParsedRoute, 'warnings'> &
   Partial<Pick<Route, 'editVersion' | 'plannedStartAt'>>;

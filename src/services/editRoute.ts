@@ -4,10 +4,10 @@ import { replaceWaypoints } from '../database/waypointRepository';
 import { deleteWeatherSamples } from '../database/weatherRepository';
 import { buildRoutePath } from '../geometry/buildRoutePath';
 import { measureSegments } from '../geometry/measureSegments';
+import { summarizeRoute } from '../geometry/summarizeRoute';
 import type { SqlExecutor } from '../platform/Database';
 import type { StorageAdapters } from '../platform/PlatformAdapters';
 import type { Route, RouteDetail, SegmentDraft, Waypoint } from '../types/route';
-import { summarizeRoute } from './summarizeRoute';
 
 /** The parts of a route that an edit replaces. */
 export interface RouteChanges {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listSplittableRanges } from '../../geometry/listSplittableRanges';
 import { isLoop } from '../../geometry/pathLookup';
-import { listSplittableRanges } from '../../services/listSplittableRanges';
 import type { IconName } from '../../types/icon';
 import type { RouteDetail } from '../../types/route';
 import { Card } from '../common/Card';

@@ -1,11 +1,11 @@
 import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/SettingsContext';
+import { findPathRange } from '../../geometry/findPathRange';
 import { slicePoints } from '../../geometry/points';
 import { useTerrain } from '../../hooks/plan/useTerrain';
 import type { MapTarget } from '../../hooks/route/useMapSelection';
 import { MIN_CLIMB_GRADE_PERCENT, MIN_CLIMB_LENGTH_M, type Climb } from '../../planning/findClimbs';
-import { findPathRange } from '../../planning/findPathRange';
 import type { RoutePath } from '../../types/geometry';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

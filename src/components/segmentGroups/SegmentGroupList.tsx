@@ -1,8 +1,8 @@
 import { Fragment, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/SettingsContext';
+import { listSegmentGroups, type SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import type { MapTarget } from '../../hooks/route/useMapSelection';
-import { listSegmentGroups, type SegmentGroup } from '../../services/segmentGroupSummaries';
 import type { RouteDetail } from '../../types/route';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { isOnlyIncludedGroup } from '../../geometry/segmentGroupEdits';
+import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import { useSegmentGroupActions } from '../../hooks/segmentGroups/useSegmentGroupActions';
-import { isOnlyIncludedGroup } from '../../services/segmentGroupEdits';
-import type { SegmentGroup } from '../../services/segmentGroupSummaries';
 import type { RouteDetail } from '../../types/route';
 import { Card } from '../common/Card';
 import { ConfirmDialog } from '../common/ConfirmDialog';

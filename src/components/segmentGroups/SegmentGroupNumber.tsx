@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { SegmentGroup } from '../../services/segmentGroupSummaries';
+import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import { RADII } from '../../theme/metrics';
 import { TONES, type ColorPair } from '../../theme/tones';
 import { useTheme } from '../../theme/useTheme';

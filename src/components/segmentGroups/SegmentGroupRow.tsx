@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import { useSegmentGroupFigures } from '../../hooks/segmentGroups/useSegmentGroupFigures';
-import type { SegmentGroup } from '../../services/segmentGroupSummaries';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import type { RouteDetail } from '../../types/route';
 import { Badge } from '../common/Badge';

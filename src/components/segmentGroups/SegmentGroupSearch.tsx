@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { SegmentGroup } from '../../services/segmentGroupSummaries';
+import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import { createSearchMatcher } from '../../utils/searchText';
 import { SearchField } from '../common/SearchField';
 import { StateMessage } from '../common/StateMessage';

@@ -1,5 +1,6 @@
 import type { TaskOptions } from '../../types/task';
 import { yieldIfDue } from '../../utils/scheduler';
+import { yieldOrCancel } from '../../utils/taskSteps';
 import { PointCollector } from '../points/PointCollector';
 import type { PointRuns } from '../points/PointRuns';
 import {
@@ -9,7 +10,6 @@ import {
   type LineGroup,
   type RouteDocument,
 } from '../RouteDocument';
-import { yieldOrCancel } from '../taskSteps';
 import { readDescription } from '../xml/readDescription';
 import { findChild, findElements, getChildText, type XmlElement } from '../xml/XmlElement';
 import { parseActivityHint } from './parseActivityHint';

@@ -1,5 +1,6 @@
 import type { WaypointDraft } from '../../types/route';
 import type { TaskOptions } from '../../types/task';
+import { yieldOrCancel } from '../../utils/taskSteps';
 import { parseTimestamp } from '../points/parseTimestamp';
 import type { PointCollector } from '../points/PointCollector';
 import type { PointRuns } from '../points/PointRuns';
@@ -10,7 +11,6 @@ import {
   type LineGroup,
   type RouteDocument,
 } from '../RouteDocument';
-import { yieldOrCancel } from '../taskSteps';
 import { readDescription } from '../xml/readDescription';
 import {
   findChild,

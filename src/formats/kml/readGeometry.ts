@@ -1,7 +1,7 @@
 import type { TaskOptions } from '../../types/task';
+import { yieldOrCancel } from '../../utils/taskSteps';
 import { PointCollector } from '../points/PointCollector';
 import type { PointRuns } from '../points/PointRuns';
-import { yieldOrCancel } from '../taskSteps';
 import { findChild, getChildText, getText, type XmlElement } from '../xml/XmlElement';
 import { readTrack } from './trackSamples';
 

@@ -1,8 +1,8 @@
 import { isomorphicDecode } from '@exodus/bytes/encoding.js';
 import type JSZip from 'jszip';
 import type { TaskOptions } from '../../types/task';
+import { yieldOrCancel } from '../../utils/taskSteps';
 import { ImportError } from '../ImportError';
-import { yieldOrCancel } from '../taskSteps';
 import { updateCrc32 } from './updateCrc32';
 
 declare module 'jszip' {

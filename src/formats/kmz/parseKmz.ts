@@ -1,11 +1,11 @@
 import JSZip from 'jszip';
 import { MAX_INFLATED_SIZE_BYTES } from '../../constants/limits';
 import type { TaskOptions } from '../../types/task';
+import { createSubtask } from '../../utils/taskSteps';
 import { convertToBytes } from '../convertToBytes';
 import { ImportError } from '../ImportError';
 import { parseXmlRoute } from '../parseXmlRoute';
 import { appendRoute, hasGeometry, type RouteDocument } from '../RouteDocument';
-import { createSubtask } from '../taskSteps';
 import { inflateEntry } from './inflateEntry';
 
 /** The share of an entry's progress that inflating takes; parsing takes the rest. */

@@ -1,6 +1,6 @@
 import type { TaskOptions } from '../../types/task';
+import { yieldOrCancel } from '../../utils/taskSteps';
 import { ImportError } from '../ImportError';
-import { yieldOrCancel } from '../taskSteps';
 import { parseXmlFragment } from './parseXmlFragment';
 import { splitXml } from './splitXml';
 import { isElement, type XmlElement } from './XmlElement';

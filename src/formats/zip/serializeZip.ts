@@ -1,7 +1,7 @@
 import JSZip from 'jszip';
 import type { TaskOptions } from '../../types/task';
 import { interpolate } from '../../utils/math';
-import { createSubtask, yieldOrCancel } from '../taskSteps';
+import { createSubtask, yieldOrCancel } from '../../utils/taskSteps';
 import type { ByteSink } from '../TextWriter';
 import { createChunkReader } from './createChunkReader';
 

@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useAdapters } from '../../context/AdaptersContext';
-import { saveRoutePlan, type PlanChanges } from '../../services/plan/saveRoutePlan';
+import { saveRoutePlan, type PlanChanges } from '../../services/saveRoutePlan';
 import type { RouteDetail } from '../../types/route';
 import { getRouteDetailQueryKey } from './useRouteDetailQuery';
 import { useRouteWrite } from './useRouteWrite';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
+import { deleteGroup, renameGroup, setGroupIncluded } from '../../geometry/segmentGroupEdits';
+import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import { useStackNavigation } from '../../navigation/screenParams';
 import { createDerivedRoute } from '../../services/createDerivedRoute';
 import { buildGroupExportContent } from '../../services/export/exportContent';
-import { deleteGroup, renameGroup, setGroupIncluded } from '../../services/segmentGroupEdits';
-import type { SegmentGroup } from '../../services/segmentGroupSummaries';
 import { showSnackbar } from '../../stores/snackbarStore';
 import type { RouteDetail } from '../../types/route';
 import { useEditRoute } from '../queries/useEditRoute';

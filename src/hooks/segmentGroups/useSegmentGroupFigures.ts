@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/SettingsContext';
-import { computeGroupStats, type SegmentGroup } from '../../services/segmentGroupSummaries';
+import { computeGroupStats, type SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import type { IconName } from '../../types/icon';
 import type { RouteDetail } from '../../types/route';
 import { useGroupDurations } from '../plan/useGroupDurations';

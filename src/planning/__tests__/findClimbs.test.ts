@@ -3,8 +3,8 @@ import {
   buildPath,
   buildSegment,
 } from '../../../test/fixtures/buildSegments';
+import { findPathRange } from '../../geometry/findPathRange';
 import { findClimbs, getClimbCategory } from '../findClimbs';
-import { findPathRange } from '../findPathRange';
 import { resampleProfile } from '../resampleProfile';
 
 type Slope = [lengthM: number, gradePercent: number];

@@ -1,10 +1,10 @@
 import { serializeRoute } from '../../formats/serializeRoute';
-import { throttleProgress } from '../../formats/taskSteps';
 import { serializeZip, type ZipEntry } from '../../formats/zip/serializeZip';
 import type { OutgoingFile } from '../../platform/fileExchange';
 import type { StorageAdapters } from '../../platform/PlatformAdapters';
 import type { Route } from '../../types/route';
 import type { TaskOptions } from '../../types/task';
+import { throttleProgress } from '../../utils/taskSteps';
 import { requireRouteDetail } from '../requireRouteDetail';
 import { createFileSink, createOutgoingFile } from './createOutgoingFile';
 import { getExportContent } from './exportContent';

@@ -1,9 +1,9 @@
 import { serializeRoute } from '../../formats/serializeRoute';
-import { createSubtask, throttleProgress } from '../../formats/taskSteps';
 import type { OutgoingFile } from '../../platform/fileExchange';
 import type { StorageAdapters } from '../../platform/PlatformAdapters';
 import type { ExportContent, ExportFormat, ExportOptions } from '../../types/export';
 import type { TaskOptions } from '../../types/task';
+import { createSubtask, throttleProgress } from '../../utils/taskSteps';
 import { applyExportOptions } from './applyExportOptions';
 import { createFileSink, createOutgoingFile } from './createOutgoingFile';
 import { buildFileName } from './exportFileNames';

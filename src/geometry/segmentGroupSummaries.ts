@@ -1,8 +1,8 @@
-import { computeRouteStats } from '../geometry/computeRouteStats';
-import { countPoints } from '../geometry/points';
-import { groupSegments } from '../geometry/segmentGroups';
 import type { IndexRange } from '../types/geometry';
 import type { RouteStats, Segment } from '../types/route';
+import { computeRouteStats } from './computeRouteStats';
+import { countPoints } from './points';
+import { groupSegments } from './segmentGroups';
 
 /** The segments of one trk, rte or Placemark. The user reads "Stage". */
 export interface SegmentGroup extends Omit<Segment, 'points'> {

@@ -1,6 +1,6 @@
-import { updateRoute } from '../../database/routeRepository';
-import type { StorageAdapters } from '../../platform/PlatformAdapters';
-import type { Route } from '../../types/route';
+import { updateRoute } from '../database/routeRepository';
+import type { StorageAdapters } from '../platform/PlatformAdapters';
+import type { Route } from '../types/route';
 
 export type PlanChanges = Pick<Route, 'activityHint'> | Pick<Route, 'plannedStartAt'>;
 

@@ -1,9 +1,9 @@
-import { buildThumbnail } from '../geometry/buildThumbnail';
-import { computeBounds } from '../geometry/computeBounds';
-import { computeRouteStats } from '../geometry/computeRouteStats';
-import { countPoints } from '../geometry/points';
 import type { Bounds } from '../types/geometry';
 import type { Route, RouteContent } from '../types/route';
+import { buildThumbnail } from './buildThumbnail';
+import { computeBounds } from './computeBounds';
+import { computeRouteStats } from './computeRouteStats';
+import { countPoints } from './points';
 
 type RouteSummary = Pick<Route, 'bounds' | 'stats' | 'pointCount' | 'waypointCount' | 'thumbnail'>;
 

@@ -1,6 +1,6 @@
 import { bisectLeft } from 'd3-array';
-import { findPointIndex } from '../geometry/pathLookup';
 import type { IndexRange, RoutePath } from '../types/geometry';
+import { findPointIndex } from './pathLookup';
 
 /** A point this close to an end of the stretch is that end. */
 const TOLERANCE_M = 0.001;

@@ -1,6 +1,6 @@
-import { hasInnerPoint } from '../geometry/handleIndexes';
 import type { IndexRange } from '../types/geometry';
 import type { RouteDetail } from '../types/route';
+import { hasInnerPoint } from './handleIndexes';
 import { listSegmentGroups } from './segmentGroupSummaries';
 
 /** Returns the path ranges of the segment groups that can become two of positive length. */

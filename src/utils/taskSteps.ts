@@ -1,7 +1,7 @@
 import type { TaskOptions } from '../types/task';
-import { throwIfAborted } from '../utils/CancellationError';
-import { interpolate } from '../utils/math';
-import { yieldIfDue } from '../utils/scheduler';
+import { throwIfAborted } from './CancellationError';
+import { interpolate } from './math';
+import { yieldIfDue } from './scheduler';
 
 const MIN_PROGRESS_STEP = 0.01;
 

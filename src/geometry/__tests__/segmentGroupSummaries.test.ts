@@ -3,8 +3,8 @@ import { createMemoryStorage } from '../../../dev/standIns/createMemoryStorage';
 import { importContent } from '../../../dev/standIns/importContent';
 import { buildNorthboundPoints, buildSegment } from '../../../test/fixtures/buildSegments';
 import { readSample } from '../../../test/fixtures/readSample';
-import { measureSegments } from '../../geometry/measureSegments';
 import type { SegmentDraft } from '../../types/route';
+import { measureSegments } from '../measureSegments';
 import { computeGroupStats, listSegmentGroups } from '../segmentGroupSummaries';
 
 /** Each segment has 3 points, is 2,000 m long and gains 100 m. */
