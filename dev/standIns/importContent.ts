@@ -1,7 +1,7 @@
 import { createI18n } from '../../src/i18n/createI18n';
 import { getFallbackNames } from '../../src/i18n/getFallbackNames';
 import { importRoute } from '../../src/services/import/importRoute';
-import { loadRouteDetail } from '../../src/services/loadRoutes';
+import { requireRouteDetail } from '../../src/services/requireRouteDetail';
 import type { RouteDetail } from '../../src/types/route';
 import type { MemoryStorage } from './createMemoryStorage';
 
@@ -14,9 +14,5 @@ export async function importContent(
   const file = storage.fileSystem.addExternalFile(fileName, content);
   const fallbackNames = getFallbackNames(createI18n(['en']).t);
   const { route } = await importRoute(storage, file, { fallbackNames, allowsDuplicate: true });
-  const detail = await loadRouteDetail(storage, route.id);
-  if (!detail) {
-    throw new Error(`Route ${route.id} is absent after the import of ${fileName}`);
-  }
-  return detail;
+  return requireRouteDetail(storage, route.id);
 }

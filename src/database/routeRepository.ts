@@ -10,12 +10,12 @@ export async function selectRoutes(executor: SqlExecutor): Promise<Route[]> {
   const rows = await executor.execute<RouteRow>(
     'SELECT * FROM routes ORDER BY importedAt DESC, rowid DESC',
   );
-  return rows.map(deserializeRoute);
+  return rows.map(convertFromRow);
 }
 
 export async function selectRoute(executor: SqlExecutor, routeId: string): Promise<Route | null> {
   const [row] = await executor.execute<RouteRow>('SELECT * FROM routes WHERE id = ?', [routeId]);
-  return row ? deserializeRoute(row) : null;
+  return row ? convertFromRow(row) : null;
 }
 
 /** Returns the earliest route whose original has this digest. */
@@ -27,11 +27,11 @@ export async function selectRouteBySha256(
     'SELECT * FROM routes WHERE originalSha256 = ? ORDER BY rowid LIMIT 1',
     [sha256],
   );
-  return row ? deserializeRoute(row) : null;
+  return row ? convertFromRow(row) : null;
 }
 
 export function insertRoute(executor: SqlExecutor, route: Route): Promise<void> {
-  return insertRows(executor, 'routes', [serializeRoute(route)]);
+  return insertRows(executor, 'routes', [convertToRow(route)]);
 }
 
 export function updateRoute(
@@ -39,7 +39,7 @@ export function updateRoute(
   routeId: string,
   fields: Partial<Route>,
 ): Promise<void> {
-  return updateRow(executor, 'routes', routeId, serializeRoute(fields));
+  return updateRow(executor, 'routes', routeId, convertToRow(fields));
 }
 
 /** Foreign keys cascade the deletion to segments, points, waypoints and weather samples. */
@@ -47,7 +47,7 @@ export async function deleteRoute(executor: SqlExecutor, routeId: string): Promi
   await executor.execute('DELETE FROM routes WHERE id = ?', [routeId]);
 }
 
-function serializeRoute({ bounds, stats, thumbnail, ...scalars }: Partial<Route>): SqlRow {
+function convertToRow({ bounds, stats, thumbnail, ...scalars }: Partial<Route>): SqlRow {
   return {
     ...scalars,
     ...(bounds && { bounds: JSON.stringify(bounds) }),
@@ -56,7 +56,7 @@ function serializeRoute({ bounds, stats, thumbnail, ...scalars }: Partial<Route>
   };
 }
 
-function deserializeRoute(row: RouteRow): Route {
+function convertFromRow(row: RouteRow): Route {
   return {
     ...row,
     bounds: JSON.parse(row.bounds),

@@ -8,6 +8,8 @@ import type { PointCollector } from './points/PointCollector';
 export interface LineGroup {
   kind: SegmentKind;
   name: string;
+  /** null unless the file states it, as only an export of this app does. */
+  isIncludedInStats: boolean | null;
   lines: PointColumns[];
 }
 

@@ -4,6 +4,7 @@ import {
   MAX_WAYPOINT_NAME_LENGTH,
 } from '../constants/limits';
 import { isRepeatOfTracks } from '../geometry/isRepeatOfTracks';
+import { ensureIncludedSegment } from '../geometry/segmentInclusion';
 import type { ParsedRoute } from '../types/parsedRoute';
 import type { SegmentDraft, WaypointDraft } from '../types/route';
 import type { TaskOptions } from '../types/task';
@@ -19,6 +20,7 @@ import {
   type LineGroup,
   type RouteDocument,
 } from './RouteDocument';
+import { removeForbiddenCharacters } from './xml/removeForbiddenCharacters';
 
 /** Translated names for what a file leaves unnamed. */
 export interface FallbackNames {
@@ -33,8 +35,6 @@ export interface ParseOptions extends TaskOptions {
 
 type CleanText = (text: string, maxLength: number) => string;
 
-/** XML forbids them, but some devices pad names with NUL, at which SQLite ends a string. */
-const CONTROL_CHARACTERS = /[^\t\n\r -\uffff]/g;
 const WAYPOINT_CHUNK_SIZE = 100;
 
 /** Applies the rules that do not depend on the format: names, lengths, zeros and repeated lines. */
@@ -49,7 +49,8 @@ export async function buildParsedRoute(
   const { sourceFormat, activityHint, skippedPointCount, skippedShapeCount } = route;
   const warnings = { skippedPointCount, skippedShapeCount, truncatedTextCount: 0 };
   const cleanText: CleanText = (rawText, maxLength) => {
-    const text = rawText.replace(CONTROL_CHARACTERS, '').trim();
+    // Some devices pad names with NUL, at which SQLite ends a string.
+    const text = removeForbiddenCharacters(rawText).trim();
     if (text.length > maxLength) {
       warnings.truncatedTextCount++;
     }
@@ -82,11 +83,12 @@ async function buildSegments(
     }
   }
   const tracks = segments.filter(segment => segment.kind === 'track');
-  for (const segment of segments.filter(({ kind }) => kind === 'route')) {
-    segment.isIncludedInStats = !isRepeatOfTracks(segment, tracks);
+  for (const segment of segments) {
+    segment.isIncludedInStats =
+      groups[segment.groupIndex].isIncludedInStats ?? !isRepeatOfTracks(segment, tracks);
     await yieldOrCancel(task);
   }
-  return segments;
+  return ensureIncludedSegment(segments);
 }
 
 async function buildWaypoints(

@@ -1,8 +1,10 @@
 import type { IndexRange, MeasuredPoints, PathSpan, RoutePath } from '../types/geometry';
-import type { Segment } from '../types/route';
+import type { Segment, SegmentDraft } from '../types/route';
 import { interpolate } from '../utils/math';
 import { forEachChunk } from '../utils/scheduler';
+import { measureSegments } from './measureSegments';
 import { concatColumns, concatPoints } from './points';
+import { includeAllSegments } from './segmentInclusion';
 import { smoothElevations } from './smoothElevations';
 
 export async function buildRoutePath(segments: Segment[]): Promise<RoutePath> {
@@ -40,6 +42,11 @@ export async function buildRoutePath(segments: Segment[]): Promise<RoutePath> {
     pointCount,
     distanceM: pointCount > 0 ? cumDist[pointCount - 1] : 0,
   };
+}
+
+/** Returns the path of every drawn line, which includes the segments excluded from statistics. */
+export async function buildPathOfAllSegments(segments: SegmentDraft[]): Promise<RoutePath> {
+  return buildRoutePath(await measureSegments(includeAllSegments(segments)));
 }
 
 /** Interpolates NaN values between known ones in place, and returns the range without NaN. */

@@ -1,4 +1,5 @@
 import type { SegmentDraft } from '../types/route';
+import { ensureIncludedSegment } from './segmentInclusion';
 
 type GroupFields = Partial<Pick<SegmentDraft, 'name' | 'isIncludedInStats'>>;
 
@@ -31,10 +32,7 @@ export function setGroupIncluded(
  * group was the only included one.
  */
 export function deleteGroup(segments: SegmentDraft[], groupIndex: number): SegmentDraft[] {
-  const remainingSegments = segments.filter(segment => segment.groupIndex !== groupIndex);
-  return isOnlyIncludedGroup(segments, groupIndex)
-    ? remainingSegments.map(segment => ({ ...segment, isIncludedInStats: true }))
-    : remainingSegments;
+  return ensureIncludedSegment(segments.filter(segment => segment.groupIndex !== groupIndex));
 }
 
 function updateGroup(

@@ -3,6 +3,7 @@ import type { RouteStats, Segment } from '../types/route';
 import { computeRouteStats } from './computeRouteStats';
 import { countPoints } from './points';
 import { groupSegments } from './segmentGroups';
+import { includeAllSegments } from './segmentInclusion';
 
 /** The segments of one trk, rte or Placemark. The user reads "Stage". */
 export interface SegmentGroup extends Omit<Segment, 'points'> {
@@ -43,9 +44,5 @@ export function computeGroupStats({
   segments,
   isIncludedInStats,
 }: SegmentGroup): Promise<RouteStats> {
-  return computeRouteStats(
-    isIncludedInStats
-      ? segments
-      : segments.map(segment => ({ ...segment, isIncludedInStats: true })),
-  );
+  return computeRouteStats(isIncludedInStats ? segments : includeAllSegments(segments));
 }

@@ -1,8 +1,7 @@
 import type { SegmentDraft, Waypoint } from '../types/route';
 import { yieldIfDue } from '../utils/scheduler';
-import { buildRoutePath } from './buildRoutePath';
+import { buildPathOfAllSegments } from './buildRoutePath';
 import { findPasses } from './findPasses';
-import { measureSegments } from './measureSegments';
 
 const MAX_OFFSET_M = 500;
 
@@ -14,9 +13,7 @@ export async function selectNearbyWaypoints(
   segments: SegmentDraft[],
   waypoints: Waypoint[],
 ): Promise<Waypoint[]> {
-  // A path leaves out the segments that are excluded from statistics.
-  const includedSegments = segments.map(segment => ({ ...segment, isIncludedInStats: true }));
-  const path = await buildRoutePath(await measureSegments(includedSegments));
+  const path = await buildPathOfAllSegments(segments);
   const nearbyWaypoints: Waypoint[] = [];
   for (const waypoint of waypoints) {
     if (findPasses(path, waypoint, MAX_OFFSET_M).length > 0) {

@@ -1,7 +1,6 @@
-import { MAX_ROUTE_NAME_LENGTH } from '../constants/limits';
 import type { RoutePath } from '../types/geometry';
 import type { Segment } from '../types/route';
-import { truncateText } from '../utils/truncateText';
+import { appendNameSuffix } from '../utils/appendNameSuffix';
 import { partitionSegments } from './partitionSegments';
 import { flattenSegmentGroups, groupSegments } from './segmentGroups';
 
@@ -55,7 +54,6 @@ function numberPart(group: Segment[], increment: number): Segment[] {
     return group;
   }
   const { baseName, partNumber } = parsePartName(group[0].name);
-  const suffix = ` (${partNumber + increment})`;
-  const name = truncateText(baseName, MAX_ROUTE_NAME_LENGTH - suffix.length) + suffix;
+  const name = appendNameSuffix(baseName, ` (${partNumber + increment})`);
   return group.map(segment => ({ ...segment, name }));
 }

@@ -11,9 +11,9 @@ import { interpolateSeries } from './interpolateSeries';
 const MIN_REVISIT_DISTANCE_M = 200;
 const CHUNK_SIZE = 500;
 
-type StopPlace = { kind: 'start' | 'finish' } | { kind: 'waypoint'; waypoint: Waypoint };
+type StopTarget = { kind: 'start' | 'finish' } | { kind: 'waypoint'; waypoint: Waypoint };
 
-export type ItineraryStop = StopPlace & {
+export type ItineraryStop = StopTarget & {
   pointIndex: number;
   distanceM: number;
   coordinate: Coordinate;
@@ -42,15 +42,15 @@ export async function buildItinerary(
   const stops: ItineraryStop[] = [];
   const lastVisitsM = new Map<string, number>();
 
-  function addStop(place: StopPlace, pointIndex: number, distanceM: number): void {
+  function addStop(target: StopTarget, pointIndex: number, distanceM: number): void {
     const { coordinate, elevationM } = samplePath(path, distanceM, findSpan(path, pointIndex));
     stops.push({
-      ...place,
+      ...target,
       pointIndex,
       distanceM,
       coordinate,
-      elevationM: place.kind === 'waypoint' ? (place.waypoint.ele ?? elevationM) : elevationM,
-      totalGainM: place.kind === 'start' ? 0 : interpolateSeries(path.cumDist, gainsM, distanceM),
+      elevationM: target.kind === 'waypoint' ? (target.waypoint.ele ?? elevationM) : elevationM,
+      totalGainM: target.kind === 'start' ? 0 : interpolateSeries(path.cumDist, gainsM, distanceM),
       previousTotalGainM: stops.at(-1)?.totalGainM ?? 0,
     });
   }

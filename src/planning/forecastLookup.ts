@@ -6,7 +6,7 @@ import type { ForecastHour, WeatherSample } from '../types/weather';
 import type { SampleLocation } from './listSampleLocations';
 import { getArrivalMs, type Schedule } from './timeline';
 
-/** A sample says little about a place further away than this. */
+/** A sample is not representative of a coordinate further away than this. */
 const MAX_SAMPLE_OFFSET_M = 10_000;
 
 export interface LocationForecast {

@@ -8,7 +8,7 @@ const MAX_SAMPLE_COUNT = 11;
 /** The heading spans this distance, so that one switchback does not decide it. */
 const HEADING_WINDOW_M = 500;
 
-/** A place that gets a forecast. */
+/** A coordinate that gets a forecast. */
 export interface SampleLocation extends Coordinate {
   /** An index into the path, or into the waypoints of a route that has no path. */
   pointIndex: number;

@@ -1,13 +1,12 @@
 import { MAX_ROUTE_NAME_LENGTH } from '../constants/limits';
 import { serializeRoute } from '../formats/serializeRoute';
-import { flattenSegmentGroups, groupSegments } from '../geometry/segmentGroups';
 import type { StorageAdapters } from '../platform/PlatformAdapters';
 import type { ExportContent } from '../types/export';
-import type { Route, SegmentDraft } from '../types/route';
+import type { Route } from '../types/route';
 import { truncateText } from '../utils/truncateText';
 import { createRoute, type RouteDraft } from './createRoute';
-import { createFileSink } from './export/createOutgoingFile';
 import { buildFileName } from './export/exportFileNames';
+import { createFileSink } from './storage/createFileSink';
 import { withTemporaryPath } from './storage/paths';
 
 /** Stores content as a new route whose original is a GPX export, or stores nothing. */
@@ -20,18 +19,10 @@ export function createDerivedRoute(
     ...content,
     name: truncateText(content.name, MAX_ROUTE_NAME_LENGTH).trimEnd(),
     sourceFormat: 'gpx',
-    segments: flattenSegmentGroups(groupSegments(ensureIncludedSegment(content.segments))),
   };
   return withTemporaryPath(fileSystem, async path => {
     await serializeRoute(draft, 'gpx', createFileSink(fileSystem, path));
     const sha256 = await fileSystem.computeSha256(path);
     return createRoute(adapters, draft, { path, name: buildFileName(draft.name, 'gpx'), sha256 });
   });
-}
-
-/** A group that its source excludes from statistics would otherwise be a route of length 0. */
-function ensureIncludedSegment(segments: SegmentDraft[]): SegmentDraft[] {
-  return segments.some(segment => segment.isIncludedInStats)
-    ? segments
-    : segments.map(segment => ({ ...segment, isIncludedInStats: true }));
 }

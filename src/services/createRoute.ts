@@ -12,8 +12,9 @@ import { assignWaypointIds } from './assignWaypointIds';
 import { commitWithFileMoves } from './storage/commitWithFileMoves';
 import { getOriginalPath, ORIGINALS_DIRECTORY } from './storage/paths';
 
+/** bounds applies only to a draft without points and waypoints. */
 export type RouteDraft = Omit<ParsedRoute, 'warnings'> &
-  Partial<Pick<Route, 'editVersion' | 'plannedStartAt'>>;
+  Partial<Pick<Route, 'bounds' | 'editVersion' | 'plannedStartAt'>>;
 
 /** A file in temporary storage that becomes a route's original. */
 export interface OriginalFile {
@@ -45,7 +46,7 @@ export async function createRoute(
     activityHint: draft.activityHint,
     plannedStartAt: draft.plannedStartAt ?? null,
     editVersion: draft.editVersion ?? 0,
-    ...(await summarizeRoute({ segments, waypoints })),
+    ...(await summarizeRoute({ segments, waypoints }, draft.bounds)),
   };
 
   const move = { source: original.path, destination: getOriginalPath(adapters.fileSystem, route) };

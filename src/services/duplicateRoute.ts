@@ -1,7 +1,5 @@
-import { MAX_ROUTE_NAME_LENGTH } from '../constants/limits';
 import type { StorageAdapters } from '../platform/PlatformAdapters';
 import type { Route, RouteDetail } from '../types/route';
-import { truncateText } from '../utils/truncateText';
 import { createRoute, type RouteDraft } from './createRoute';
 import { getOriginalPath, withTemporaryPath } from './storage/paths';
 
@@ -13,9 +11,10 @@ export function duplicateRoute(
 ): Promise<Route> {
   const { fileSystem } = adapters;
   const draft: RouteDraft = {
-    name: truncateText(name, MAX_ROUTE_NAME_LENGTH).trimEnd(),
+    name,
     sourceFormat: route.sourceFormat,
     activityHint: route.activityHint,
+    bounds: route.bounds,
     plannedStartAt: route.plannedStartAt,
     // The copy differs from the original as its source does, so it can be restored likewise.
     editVersion: route.editVersion,

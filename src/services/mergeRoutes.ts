@@ -1,9 +1,8 @@
-import { MAX_ROUTE_NAME_LENGTH } from '../constants/limits';
 import { flattenSegmentGroups, groupSegments } from '../geometry/segmentGroups';
 import type { StorageAdapters } from '../platform/PlatformAdapters';
 import type { ExportContent } from '../types/export';
 import type { Route, SegmentDraft } from '../types/route';
-import { truncateText } from '../utils/truncateText';
+import { appendNameSuffix } from '../utils/appendNameSuffix';
 import { createDerivedRoute } from './createDerivedRoute';
 import { getExportContent } from './export/exportContent';
 import { requireRouteDetail } from './requireRouteDetail';
@@ -32,12 +31,9 @@ function listNamedGroups(source: ExportContent): SegmentDraft[][] {
   const groups = groupSegments(source.segments);
   return groups.map((group, index) => {
     const name =
-      groups.length === 1 ? source.name : (group[0].name ?? appendNumber(source.name, index + 1));
+      groups.length === 1
+        ? source.name
+        : (group[0].name ?? appendNameSuffix(source.name, ` (${index + 1})`));
     return group.map(segment => ({ ...segment, name }));
   });
-}
-
-function appendNumber(name: string, number: number): string {
-  const suffix = ` (${number})`;
-  return truncateText(name, MAX_ROUTE_NAME_LENGTH - suffix.length) + suffix;
 }

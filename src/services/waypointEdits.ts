@@ -1,8 +1,7 @@
 import { v4 as createUuid } from 'uuid';
-import { buildRoutePath } from '../geometry/buildRoutePath';
+import { buildPathOfAllSegments } from '../geometry/buildRoutePath';
 import { findWaypointElevation } from '../geometry/findWaypointElevation';
-import { measureSegments } from '../geometry/measureSegments';
-import type { Coordinate, RoutePath } from '../types/geometry';
+import type { Coordinate } from '../types/geometry';
 import type { RouteDetail, Waypoint } from '../types/route';
 import type { RouteChanges } from './editRoute';
 
@@ -27,7 +26,7 @@ export async function buildWaypointSave(
   const previous = detail.waypoints.find(({ id }) => id === waypoint.id);
   const hasMoved = previous?.lat !== waypoint.lat || previous.lon !== waypoint.lon;
   const saved = hasMoved
-    ? { ...waypoint, ele: findWaypointElevation(await buildPathOfAllLines(detail), waypoint) }
+    ? { ...waypoint, ele: await findLineElevation(detail, waypoint) }
     : waypoint;
   return {
     waypoints: previous
@@ -40,12 +39,14 @@ export function buildWaypointDeletion(detail: RouteDetail, waypointId: string): 
   return { waypoints: detail.waypoints.filter(({ id }) => id !== waypointId) };
 }
 
-/** Segments that are excluded from statistics are drawn too, so a pin can land on them. */
-async function buildPathOfAllLines({ segments, path }: RouteDetail): Promise<RoutePath> {
-  if (segments.every(segment => segment.isIncludedInStats)) {
-    return path;
-  }
-  return buildRoutePath(
-    await measureSegments(segments.map(segment => ({ ...segment, isIncludedInStats: true }))),
+/** Segments that are excluded from statistics are drawn too, so a waypoint can lie on them. */
+async function findLineElevation(
+  { segments, path }: RouteDetail,
+  coordinate: Coordinate,
+): Promise<number | null> {
+  const isPathComplete = path.spans.length === segments.length;
+  return findWaypointElevation(
+    isPathComplete ? path : await buildPathOfAllSegments(segments),
+    coordinate,
   );
 }

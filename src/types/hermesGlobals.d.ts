@@ -1,3 +1,2 @@
-/** Globals that Hermes provides and React Native's type declarations omit. */
+/** A global that Hermes provides and React Native's type declarations omit. */
 declare function atob(base64: string): string;
-declare function btoa(binary: string): string;

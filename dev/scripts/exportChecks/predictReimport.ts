@@ -19,15 +19,16 @@ export async function predictReimport(
   return { ...detail, route, segments, waypoints: assignWaypointIds(content.waypoints) };
 }
 
-/** Routes have one segment each and precede the tracks, and longitude 180 is -180. */
+/** A rte holds one segment, and longitude 180 is -180. */
 function applyGpxLimits({ segments, waypoints }: Content): Content {
   const wrapLongitude = (lon: number): number => (lon === 180 ? -180 : lon);
-  const orderedSegments = flattenSegmentGroups([
-    ...segments.filter(({ kind }) => kind === 'route').map(segment => [segment]),
-    ...groupSegments(segments.filter(({ kind }) => kind === 'track')),
-  ]);
+  const regroupedSegments = flattenSegmentGroups(
+    groupSegments(segments).flatMap(group =>
+      group[0].kind === 'route' ? group.map(segment => [segment]) : [group],
+    ),
+  );
   return {
-    segments: orderedSegments.map(({ points, ...segment }) => ({
+    segments: regroupedSegments.map(({ points, ...segment }) => ({
       ...segment,
       points: { ...points, lon: points.lon.map(wrapLongitude) },
     })),

@@ -12,6 +12,7 @@ import {
 } from '../RouteDocument';
 import { readDescription } from '../xml/readDescription';
 import { findChild, findElements, getChildText, type XmlElement } from '../xml/XmlElement';
+import { readGroupInclusion, sortGroupElements } from './groupExtensions';
 import { parseActivityHint } from './parseActivityHint';
 
 export async function parseGpx(
@@ -22,7 +23,7 @@ export async function parseGpx(
   // GPX 1.0 has no metadata element.
   const name = getChildText(findChild(root, 'metadata'), 'name') || getChildText(root, 'name');
   const route = createRouteDocument('gpx', name);
-  for (const element of await findElements(root.children, ['trk', 'rte'])) {
+  for (const element of sortGroupElements(await findElements(root.children, ['trk', 'rte']))) {
     await readLines(route, element, runs, task);
     if (route.activityHint === 'unknown') {
       route.activityHint = parseActivityHint(getChildText(element, 'type'));
@@ -45,8 +46,12 @@ async function readLines(
   task: TaskOptions,
 ): Promise<void> {
   const isTrack = element.name === 'trk';
-  const name = getChildText(element, 'name');
-  const group: LineGroup = { kind: isTrack ? 'track' : 'route', name, lines: [] };
+  const group: LineGroup = {
+    kind: isTrack ? 'track' : 'route',
+    name: getChildText(element, 'name'),
+    isIncludedInStats: readGroupInclusion(element),
+    lines: [],
+  };
   const trackSegments = isTrack ? await findElements(element.children, ['trkseg']) : [];
   // Some writers put trkpt elements directly into trk.
   for (const line of trackSegments.length > 0 ? trackSegments : [element]) {

@@ -1,12 +1,14 @@
 import { groupSegments } from '../../geometry/segmentGroups';
 import type { ExportContent } from '../../types/export';
 import type { PointColumns } from '../../types/geometry';
-import type { WaypointDraft } from '../../types/route';
+import type { SegmentDraft, WaypointDraft } from '../../types/route';
 import { encodeDescription } from '../descriptionText';
+import { needsGroupMetadata } from '../groupMetadata';
 import { createTimestampFormatter } from '../points/createTimestampFormatter';
 import { formatDecimal } from '../points/formatDecimal';
 import type { TextWriter } from '../TextWriter';
 import { formatTextElement, XML_DECLARATION } from '../xml/formatTextElement';
+import { formatGroupExtensions } from './groupExtensions';
 
 const ROOT_START_TAG =
   '<gpx version="1.1" creator="Crestline" xmlns="http://www.topografix.com/GPX/1/1"' +
@@ -17,18 +19,24 @@ const ROOT_START_TAG =
 export async function serializeGpx(content: ExportContent, writer: TextWriter): Promise<void> {
   const { name, activityHint, segments, waypoints } = content;
   const typeElement = activityHint === 'unknown' ? '' : formatTextElement('type', activityHint);
+  const hasGroupMetadata = needsGroupMetadata(segments);
+  const formatGroupHeader = (group: SegmentDraft[]): string =>
+    formatTextElement('name', group[0].name) +
+    typeElement +
+    (hasGroupMetadata ? formatGroupExtensions(group) : '');
+
   writer.writeText(XML_DECLARATION + ROOT_START_TAG);
   writer.writeText(`<metadata>${formatTextElement('name', name)}</metadata>\n`);
   await writer.writeItems(waypoints.length, index => formatWaypoint(waypoints[index]));
 
   for (const segment of segments.filter(({ kind }) => kind === 'route')) {
-    writer.writeText(`<rte>${formatTextElement('name', segment.name)}${typeElement}\n`);
+    writer.writeText(`<rte>${formatGroupHeader([segment])}\n`);
     await writePoints(writer, 'rtept', segment.points);
     writer.writeText('</rte>\n');
   }
 
   for (const group of groupSegments(segments.filter(({ kind }) => kind === 'track'))) {
-    writer.writeText(`<trk>${formatTextElement('name', group[0].name)}${typeElement}\n`);
+    writer.writeText(`<trk>${formatGroupHeader(group)}\n`);
     for (const { points } of group) {
       writer.writeText('<trkseg>\n');
       await writePoints(writer, 'trkpt', points);

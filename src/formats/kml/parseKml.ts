@@ -1,6 +1,7 @@
 import type { WaypointDraft } from '../../types/route';
 import type { TaskOptions } from '../../types/task';
 import { yieldOrCancel } from '../../utils/taskSteps';
+import { parseInclusion } from '../groupMetadata';
 import { parseTimestamp } from '../points/parseTimestamp';
 import type { PointCollector } from '../points/PointCollector';
 import type { PointRuns } from '../points/PointRuns';
@@ -52,8 +53,12 @@ async function readPlacemark(
   runs: PointRuns,
   task: TaskOptions,
 ): Promise<void> {
-  const kind = getDataValue(placemark, 'kind') === 'route' ? 'route' : 'track';
-  const group: LineGroup = { kind, name: getChildText(placemark, 'name'), lines: [] };
+  const group: LineGroup = {
+    kind: getDataValue(placemark, 'kind') === 'route' ? 'route' : 'track',
+    name: getChildText(placemark, 'name'),
+    isIncludedInStats: parseInclusion(getDataValue(placemark, 'isIncludedInStats')),
+    lines: [],
+  };
   let waypointDetails: WaypointDetails | undefined;
   for (const geometry of await findElements([placemark], GEOMETRY_NAMES)) {
     if (SHAPE_NAMES.includes(geometry.name)) {

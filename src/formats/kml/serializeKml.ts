@@ -3,6 +3,7 @@ import type { ExportContent } from '../../types/export';
 import type { PointColumns } from '../../types/geometry';
 import type { SegmentDraft, WaypointDraft } from '../../types/route';
 import { encodeDescription } from '../descriptionText';
+import { formatInclusion, needsGroupMetadata } from '../groupMetadata';
 import { createTimestampFormatter } from '../points/createTimestampFormatter';
 import { formatDecimal } from '../points/formatDecimal';
 import type { TextWriter } from '../TextWriter';
@@ -17,8 +18,9 @@ export async function serializeKml(content: ExportContent, writer: TextWriter): 
   const { name, segments, waypoints } = content;
   writer.writeText(XML_DECLARATION + ROOT_START_TAG);
   writer.writeText(`<Document>${formatTextElement('name', name)}\n${LINE_STYLE}\n`);
+  const hasGroupMetadata = needsGroupMetadata(segments);
   for (const group of groupSegments(segments)) {
-    await writeGroup(writer, group);
+    await writeGroup(writer, group, hasGroupMetadata);
   }
   await writer.writeItems(waypoints.length, index => formatWaypoint(waypoints[index]));
   writer.writeText('</Document>\n</kml>\n');
@@ -29,14 +31,21 @@ export function isKmlTrack(points: PointColumns): boolean {
   return !points.time.includes(NaN);
 }
 
-async function writeGroup(writer: TextWriter, group: SegmentDraft[]): Promise<void> {
+async function writeGroup(
+  writer: TextWriter,
+  group: SegmentDraft[],
+  hasGroupMetadata: boolean,
+): Promise<void> {
   const [{ name, kind }] = group;
   const lines = group.map(segment => segment.points);
   const containerName = lines.every(isKmlTrack) ? 'gx:MultiTrack' : 'MultiGeometry';
   const hasContainer = lines.length > 1;
+  const inclusionData = hasGroupMetadata
+    ? formatData('isIncludedInStats', formatInclusion(group))
+    : '';
 
   writer.writeText(`<Placemark>${formatTextElement('name', name)}${LINE_STYLE_URL}`);
-  writer.writeText(`${formatExtendedData('kind', kind)}\n`);
+  writer.writeText(`<ExtendedData>${formatData('kind', kind)}${inclusionData}</ExtendedData>\n`);
   writer.writeText(hasContainer ? `<${containerName}>\n` : '');
   for (const points of lines) {
     await (isKmlTrack(points) ? writeTrack(writer, points) : writeLineString(writer, points));
@@ -73,14 +82,14 @@ function formatWaypoint({ lat, lon, ele, time, name, description, symbol }: Wayp
     formatTextElement('name', name) +
     formatTextElement('description', encodeDescription(description)) +
     (time ? `<TimeStamp>${formatTextElement('when', time)}</TimeStamp>` : '') +
-    (symbol ? formatExtendedData('symbol', symbol) : '') +
+    (symbol ? `<ExtendedData>${formatData('symbol', symbol)}</ExtendedData>` : '') +
     `<Point><coordinates>${formatTuple(lon, lat, ele ?? NaN, ',')}</coordinates></Point>` +
     '</Placemark>\n'
   );
 }
 
-function formatExtendedData(name: 'kind' | 'symbol', value: string): string {
-  return `<ExtendedData><Data name="${name}">${formatTextElement('value', value)}</Data></ExtendedData>`;
+function formatData(name: 'kind' | 'isIncludedInStats' | 'symbol', value: string): string {
+  return `<Data name="${name}">${formatTextElement('value', value)}</Data>`;
 }
 
 function formatTuple(lon: number, lat: number, ele: number, separator: string): string {

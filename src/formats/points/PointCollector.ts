@@ -4,6 +4,9 @@ import { assertWithinCapacity } from '../assertWithinCapacity';
 import { parseTimestamp } from './parseTimestamp';
 
 const INITIAL_CAPACITY = 4;
+/** Below the deepest ocean trench, and above any orbit that KML shows. */
+const MIN_ELEVATION_M = -11_000;
+const MAX_ELEVATION_M = 1e9;
 
 /** Validates points and collects the valid ones in growing columns. */
 export class PointCollector {
@@ -93,7 +96,7 @@ function parseDecimal(text: string | undefined): number {
   return +text || (text.trim() === '' ? NaN : +text.replace(',', '.'));
 }
 
-/** Devices and terrain models write ±9999 or -32768 for an unknown elevation. */
+/** An unknown elevation is written as ±9999, -32768, Garmin's 1e25 or a number type's limit. */
 function checkExtremeElevation(ele: number): number {
-  return Number.isFinite(ele) && Math.abs(ele) !== 9999 && ele !== -32768 ? ele : NaN;
+  return ele >= MIN_ELEVATION_M && ele <= MAX_ELEVATION_M && Math.abs(ele) !== 9999 ? ele : NaN;
 }

@@ -1,12 +1,10 @@
-/** JavaScript writes a number with an exponent when its magnitude is outside this range. */
+/** JavaScript writes a number of smaller magnitude with an exponent. */
 const MIN_PLAIN_MAGNITUDE = 1e-6;
-const MAX_PLAIN_MAGNITUDE = 1e21;
 
-/** Returns the digits that identify a finite value, without the exponent that XML forbids. */
+/** Returns the digits of a coordinate or elevation, without the exponent that xsd:decimal forbids. */
 export function formatDecimal(value: number): string {
   const magnitude = value < 0 ? -value : value;
-  if (magnitude < MIN_PLAIN_MAGNITUDE && magnitude > 0) {
-    return value.toFixed(20).replace(/\.?0+$/, '');
-  }
-  return magnitude < MAX_PLAIN_MAGNITUDE ? `${value}` : BigInt(value).toString();
+  return magnitude < MIN_PLAIN_MAGNITUDE && magnitude > 0
+    ? value.toFixed(20).replace(/\.?0+$/, '')
+    : `${value}`;
 }

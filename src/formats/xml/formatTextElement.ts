@@ -1,7 +1,6 @@
-export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
+import { removeForbiddenCharacters } from './removeForbiddenCharacters';
 
-/** Everything outside the Char production of XML 1.0, which includes unpaired surrogates. */
-const FORBIDDEN_CHARACTER = /[^\t\n\r -\ud7ff\ue000-\ufffd\u{10000}-\u{10ffff}]/gu;
+export const XML_DECLARATION = '<?xml version="1.0" encoding="UTF-8"?>\n';
 
 /** Returns an element that holds the escaped text, or '' when there is no text. */
 export function formatTextElement(tagName: string, text: string | null): string {
@@ -10,8 +9,7 @@ export function formatTextElement(tagName: string, text: string | null): string 
 
 /** A carriage return is escaped because XML parsers read a literal one as a line feed. */
 function escapeXml(text: string): string {
-  return text
-    .replace(FORBIDDEN_CHARACTER, '')
+  return removeForbiddenCharacters(text)
     .replaceAll('&', '&amp;')
     .replaceAll('<', '&lt;')
     .replaceAll('>', '&gt;')

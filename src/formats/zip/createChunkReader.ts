@@ -7,7 +7,7 @@ interface ZipChunk extends JSZip.JSZipMetadata {
 /**
  * Returns a function that resolves with the next chunk of stream, or with null after the last.
  * The stream runs only during a call: on a phone jszip continues in microtasks, which would block
- * rendering until the archive is complete.
+ * rendering until the stream ends.
  */
 export function createChunkReader(
   stream: JSZip.JSZipStreamHelper<Uint8Array>,

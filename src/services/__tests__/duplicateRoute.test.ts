@@ -43,6 +43,12 @@ it('marks the copy of an edited route as edited', async () => {
   expect(await duplicateRoute(storage, edited, 'Copy')).toMatchObject({ editVersion: 1 });
 });
 
+it('copies a route whose last waypoint was deleted', async () => {
+  const empty = await editRoute(storage, source, { segments: [], waypoints: [] });
+
+  expect((await duplicateRoute(storage, empty, 'Copy')).bounds).toEqual(source.route.bounds);
+});
+
 it.each([
   ['fileSystem', 'copyFile'],
   ['fileSystem', 'moveFile'],

@@ -2,11 +2,13 @@ import fc from 'fast-check';
 import { createMemoryStorage, type MemoryStorage } from '../../../dev/standIns/createMemoryStorage';
 import { buildExportContent } from '../../../test/fixtures/buildExportContent';
 import { buildNorthboundPoints, buildSegment } from '../../../test/fixtures/buildSegments';
+import { FALLBACK_NAMES } from '../../../test/fixtures/parseFixture';
 import { contentArbitrary } from '../../../test/fixtures/routeArbitraries';
 import type { ExportContent } from '../../types/export';
 import { createDerivedRoute } from '../createDerivedRoute';
 import { mergeRoutes } from '../mergeRoutes';
 import { requireRouteDetail } from '../requireRouteDetail';
+import { restoreOriginal } from '../restoreOriginal';
 
 const sourcesArbitrary = fc.array(contentArbitrary, { minLength: 2, maxLength: 4 });
 const POINTS = buildNorthboundPoints([500, 500]);
@@ -74,4 +76,18 @@ it('takes the first known activity', async () => {
   const segments = [buildSegment(POINTS)];
   const { route } = await mergeSources([{ segments }, { segments, activityHint: 'cycling' }]);
   expect(route.activityHint).toBe('cycling');
+});
+
+it('stores an original that restores a track followed by a route with the same ends', async () => {
+  const { route } = await mergeSources([
+    { name: 'Day 1', segments: [buildSegment(POINTS)] },
+    { name: 'Day 2', segments: [buildSegment(POINTS, { kind: 'route' })] },
+  ]);
+
+  const { segments } = await restoreOriginal(storage.fileSystem, route, FALLBACK_NAMES);
+
+  expect(segments).toMatchObject([
+    { name: 'Day 1', kind: 'track', isIncludedInStats: true },
+    { name: 'Day 2', kind: 'route', isIncludedInStats: true },
+  ]);
 });

@@ -1,5 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-import type { ByteSink } from '../../formats/TextWriter';
 import type { OutgoingFile } from '../../platform/fileExchange';
 import type { FileSystem } from '../../platform/FileSystem';
 import { createTemporaryPath, removeTemporaryPath } from '../storage/paths';
@@ -32,8 +30,4 @@ export async function createOutgoingFile(
     throw error;
   }
   return { path, name, mimeType: MIME_TYPES[fileType] };
-}
-
-export function createFileSink(fileSystem: FileSystem, path: string): ByteSink {
-  return bytes => fileSystem.appendBase64(path, toBase64(bytes));
 }

@@ -6,9 +6,10 @@ import type { Route } from '../../types/route';
 import type { TaskOptions } from '../../types/task';
 import { throttleProgress } from '../../utils/taskSteps';
 import { requireRouteDetail } from '../requireRouteDetail';
-import { createFileSink, createOutgoingFile } from './createOutgoingFile';
-import { getExportContent } from './exportContent';
+import { createFileSink } from '../storage/createFileSink';
+import { createOutgoingFile } from './createOutgoingFile';
 import { buildUniqueFileNames } from './exportFileNames';
+import { getPartContent, listRouteParts, type RoutePart } from './routeParts';
 
 /** The local date comes year first, so that backups sort by age. */
 export function buildArchiveFileName(date: Date): string {
@@ -16,19 +17,23 @@ export function buildArchiveFileName(date: Date): string {
   return `Crestline ${fields.map(field => String(field).padStart(2, '0')).join('-')}.zip`;
 }
 
-/** Writes a temporary ZIP with one GPX file for each route, loading one route at a time. */
-export function exportArchive(
+/** Writes a temporary ZIP of GPX files that can be imported again, loading one route at a time. */
+export async function exportArchive(
   adapters: StorageAdapters,
   routes: Route[],
   fileName: string,
   task: TaskOptions = {},
 ): Promise<OutgoingFile> {
-  const routeNames = routes.map(route => route.name);
-  const entries = buildUniqueFileNames(routeNames, 'gpx').map((name, index): ZipEntry => ({
+  const parts: RoutePart[] = [];
+  for (const route of routes) {
+    parts.push(...(await listRouteParts(adapters, route, task.signal)));
+  }
+  const partNames = parts.map(part => part.name);
+  const entries = buildUniqueFileNames(partNames, 'gpx').map((name, index): ZipEntry => ({
     name,
     writeContent: async (sink, entryTask) => {
-      const detail = await requireRouteDetail(adapters, routes[index].id);
-      await serializeRoute(getExportContent(detail), 'gpx', sink, entryTask);
+      const detail = await requireRouteDetail(adapters, parts[index].route.id);
+      await serializeRoute(getPartContent(detail, parts[index]), 'gpx', sink, entryTask);
     },
   }));
   return createOutgoingFile(adapters.fileSystem, fileName, 'zip', path =>

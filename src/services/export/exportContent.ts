@@ -1,4 +1,5 @@
 import { flattenSegmentGroups } from '../../geometry/segmentGroups';
+import { includeAllSegments } from '../../geometry/segmentInclusion';
 import { selectNearbyWaypoints } from '../../geometry/selectNearbyWaypoints';
 import type { ExportContent } from '../../types/export';
 import type { RouteDetail, SegmentDraft } from '../../types/route';
@@ -7,7 +8,7 @@ export function getExportContent({ route, segments, waypoints }: RouteDetail): E
   return { name: route.name, activityHint: route.activityHint, segments, waypoints };
 }
 
-/** Returns one segment group of the route, with the waypoints that belong to it. */
+/** Returns one segment group as a route of its own, with the waypoints that belong to it. */
 export async function buildGroupExportContent(
   detail: RouteDetail,
   group: SegmentDraft[],
@@ -16,7 +17,7 @@ export async function buildGroupExportContent(
   return {
     name,
     activityHint: detail.route.activityHint,
-    segments: flattenSegmentGroups([group]),
+    segments: flattenSegmentGroups([includeAllSegments(group)]),
     waypoints: await selectNearbyWaypoints(group, detail.waypoints),
   };
 }

@@ -31,10 +31,6 @@ export function buildUniqueFileNames(texts: string[], extension: string): string
   });
 }
 
-export function isValidFileName(name: string): boolean {
-  return name !== '' && removeInvalidCharacters(name) === name;
-}
-
 function buildStem(text: string): string {
   const typedStem = removeRouteExtension(text.trim().replace(/\.geojson$/i, ''));
   const stem = removeInvalidCharacters(typedStem.replace(/[/\\]/g, '-').replace(/\s+/g, ' '));

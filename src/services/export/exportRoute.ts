@@ -4,8 +4,9 @@ import type { StorageAdapters } from '../../platform/PlatformAdapters';
 import type { ExportContent, ExportFormat, ExportOptions } from '../../types/export';
 import type { TaskOptions } from '../../types/task';
 import { createSubtask, throttleProgress } from '../../utils/taskSteps';
+import { createFileSink } from '../storage/createFileSink';
 import { applyExportOptions } from './applyExportOptions';
-import { createFileSink, createOutgoingFile } from './createOutgoingFile';
+import { createOutgoingFile } from './createOutgoingFile';
 import { buildFileName } from './exportFileNames';
 
 /** The share of the progress that a point limit takes, which leaves few points to write. */

@@ -25,9 +25,10 @@ export async function commitWithFileMoves(
       }
     });
   } catch (error) {
-    for (const move of completedMoves) {
-      await fileSystem.moveFile(move.destination, move.source);
-    }
+    // One file that cannot move back must not strand the others.
+    await Promise.allSettled(
+      completedMoves.map(move => fileSystem.moveFile(move.destination, move.source)),
+    );
     throw error;
   }
 }

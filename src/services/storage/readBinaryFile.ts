@@ -1,7 +1,6 @@
 import type { FileSystem } from '../../platform/FileSystem';
 import type { TaskOptions } from '../../types/task';
-import { throwIfAborted } from '../../utils/CancellationError';
-import { yieldIfDue } from '../../utils/scheduler';
+import { yieldOrCancel } from '../../utils/taskSteps';
 
 const RANGE_SIZE_BYTES = 768 * 1024;
 
@@ -9,16 +8,15 @@ const RANGE_SIZE_BYTES = 768 * 1024;
 export async function readBinaryFile(
   fileSystem: FileSystem,
   path: string,
-  { onProgress, signal }: TaskOptions = {},
+  task: TaskOptions = {},
 ): Promise<string> {
   const sizeBytes = await fileSystem.getSizeBytes(path);
   const ranges: string[] = [];
   for (let position = 0; position < sizeBytes; position += RANGE_SIZE_BYTES) {
     const length = Math.min(RANGE_SIZE_BYTES, sizeBytes - position);
     ranges.push(atob(await fileSystem.readBase64(path, position, length)));
-    onProgress?.((position + length) / sizeBytes);
-    await yieldIfDue();
-    throwIfAborted(signal);
+    task.onProgress?.((position + length) / sizeBytes);
+    await yieldOrCancel(task);
   }
   return ranges.join('');
 }

@@ -67,7 +67,7 @@ describe('GPX lines', () => {
     expect([listColumn(route, 'lat'), listColumn(route, 'ele')]).toEqual([[[47.5]], [[600.25]]]);
   });
 
-  it.each(['', ' ', 'NaN', 'Infinity', '1e999', '9999', '-9999.0', '-32768'])(
+  it.each(['', ' ', 'NaN', 'Infinity', '1e999', '9999', '-9999.0', '-32768', '1e25', '2147483647'])(
     'treats the elevation %j as missing',
     async ele => {
       const route = await parseTrackPoints(
@@ -76,6 +76,12 @@ describe('GPX lines', () => {
       expect(listColumn(route, 'ele')).toEqual([[5, NaN]]);
     },
   );
+
+  it.each([-430, -10_900, 35_000])('keeps the extreme elevation %d', async ele => {
+    const route = await parseTrackPoints(`<trkpt lat="1" lon="1"><ele>${ele}</ele></trkpt>`);
+
+    expect(listColumn(route, 'ele')).toEqual([[ele]]);
+  });
 
   it('reads a time that precedes the elevation', async () => {
     const route = await parseTrackPoints(
@@ -96,6 +102,30 @@ describe('GPX lines', () => {
   ])('reads the type %s as the activity %s', async (type, expectedHint) => {
     const route = await parseGpxContent(`<rte><type>${type}</type><rtept lat="1" lon="1"/></rte>`);
     expect(route.activityHint).toBe(expectedHint);
+  });
+});
+
+describe('an export that another app has changed', () => {
+  function buildTrack(lat: number, extensions = '') {
+    return `<trk><extensions>${extensions}</extensions><trkpt lat="${lat}" lon="1"/></trk>`;
+  }
+
+  it('keeps the document order when a group has no groupIndex', async () => {
+    const route = await parseGpxContent(
+      buildTrack(1, '<groupIndex>1</groupIndex>') +
+        buildTrack(2, '<groupIndex>0</groupIndex>') +
+        buildTrack(3),
+    );
+
+    expect(listColumn(route, 'lat')).toEqual([[1], [2], [3]]);
+  });
+
+  it('includes the groups in statistics when only excluded ones remain', async () => {
+    const route = await parseGpxContent(
+      buildTrack(1, '<isIncludedInStats>false</isIncludedInStats>'),
+    );
+
+    expect(route.segments).toMatchObject([{ isIncludedInStats: true }]);
   });
 });
 

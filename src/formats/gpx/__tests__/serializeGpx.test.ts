@@ -49,3 +49,9 @@ it('removes the characters that XML forbids', async () => {
   const gpx = await serializeToText('gpx', { name: 'a\u0000\u000bb\uffff\ud83dc🚴' });
   expect(gpx).toContain('<name>abc🚴</name>');
 });
+
+it('writes no extensions for tracks that are all included in statistics', async () => {
+  const segments = [0, 1].map(groupIndex => buildSegment([POINT], { groupIndex }));
+
+  expect(await serializeToText('gpx', { segments })).not.toContain('extensions');
+});

@@ -14,8 +14,10 @@ it('copies the original to temporary storage', async () => {
 });
 
 it.each([
-  ['TRACK 01.GPX', 'TRACK 01.GPX'],
-  ['tour.gpx.xml', 'tour.gpx.xml'],
+  ['TRACK 01.GPX', 'TRACK 01.gpx'],
+  ['tour.gpx.xml', 'tour.gpx'],
+  ['DOC-WA0001', 'DOC-WA0001.gpx'],
+  ['misnamed.kmz', 'misnamed.gpx'],
   ['ride #4.gpx', 'ride 4.gpx'],
   ['../ride.gpx', '-ride.gpx'],
 ])('names the copy of %j %j', async (fileName, expectedName) => {

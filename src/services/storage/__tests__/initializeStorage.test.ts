@@ -1,5 +1,5 @@
-import { createMemoryStorage } from '../../../dev/standIns/createMemoryStorage';
-import { initializeStorage } from '../storage/initializeStorage';
+import { createMemoryStorage } from '../../../../dev/standIns/createMemoryStorage';
+import { initializeStorage } from '../initializeStorage';
 
 it('clears the temporary files and no others', async () => {
   const storage = await createMemoryStorage();
