@@ -26,6 +26,8 @@ export function createNativeDatabase(): Database {
   return {
     async open() {
       connection ??= open({ name: DATABASE_FILE_NAME, location: DATA_DIRECTORY_NAME });
+      // Before Android 13 SQLite finds no temporary directory, and a large statement would fail.
+      await executeStatement(connection, 'PRAGMA temp_store = MEMORY');
     },
     execute: async (sql, parameters) => executeStatement(getConnection(), sql, parameters),
     transaction: async work =>
