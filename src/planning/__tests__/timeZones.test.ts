@@ -30,6 +30,11 @@ describe('findTimeZone', () => {
     expect(findTimeZone({ lat: 50.45, lon: 30.52 })).toBe('Europe/Kiev');
   });
 
+  it('finds the zone of India on an iPhone that lists only its former name', () => {
+    rejectTimeZone('Asia/Kolkata');
+    expect(findTimeZone({ lat: 28.6, lon: 77.2 })).toBe('Asia/Calcutta');
+  });
+
   it('returns UTC when the phone does not know the zone', () => {
     rejectTimeZone('Asia/Tokyo');
     expect(findTimeZone({ lat: 35.7, lon: 139.7 })).toBe('UTC');
