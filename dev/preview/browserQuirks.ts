@@ -1,3 +1,4 @@
+import { TextInput } from 'react-native';
 import { installBackButton } from '../standIns/installBackButton';
 
 // The Escape key acts as Android's back button, which react-native-web does not support.
@@ -32,3 +33,6 @@ addEventListener(
   },
   { capture: true },
 );
+
+// react-native-web lacks this method. No keyboard covers an input in the preview.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => null });

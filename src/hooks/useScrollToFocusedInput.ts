@@ -1,5 +1,5 @@
 import { useRef, type RefObject } from 'react';
-import { Keyboard, TextInput, type ScrollView, type View } from 'react-native';
+import { TextInput, type ScrollView, type View } from 'react-native';
 
 /** Room above the input for its label. */
 const LABEL_MARGIN = 32;
@@ -16,12 +16,11 @@ export function useScrollToFocusedInput(): FocusScrollProps {
   // ScrollView's declaration of innerViewRef omits null.
   const innerViewRef = useRef<View>(null) as RefObject<View>;
 
+  // On iOS this layout comes before keyboardDidShow, while Keyboard.isVisible() is still false.
   function onLayout(): void {
-    if (Keyboard.isVisible()) {
-      TextInput.State.currentlyFocusedInput()?.measureLayout(innerViewRef.current, (_, y) =>
-        ref.current?.scrollTo({ y: y - LABEL_MARGIN }),
-      );
-    }
+    TextInput.State.currentlyFocusedInput()?.measureLayout(innerViewRef.current, (_, y) =>
+      ref.current?.scrollTo({ y: y - LABEL_MARGIN }),
+    );
   }
 
   return { ref, innerViewRef, onLayout };
