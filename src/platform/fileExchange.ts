@@ -1,7 +1,10 @@
 /** A file that the user picked or that another app shared. */
 export interface ExternalFile {
-  /** A source for FileSystem.copyFile: a decoded absolute path or an Android content:// URI. */
-  path: string;
+  /**
+   * A source for FileSystem.copyFile: a decoded absolute path or an Android content:// URI.
+   * It is null when the other app supplied no URI that this app may open.
+   */
+  path: string | null;
   /** The display name, when the provider has one. */
   name: string | null;
   /** The size that the provider declares, when it has one. */

@@ -116,3 +116,11 @@ describe('the import queue', () => {
     ]);
   });
 });
+
+it('explains a share that holds no file that the app may open', async () => {
+  const { incomingFiles } = await renderApp();
+
+  incomingFiles.shareFiles([{ path: null, name: null, sizeBytes: null, isTemporaryCopy: false }]);
+
+  expect(await screen.findByText(/could not get the file/)).toBeOnTheScreen();
+});

@@ -86,3 +86,13 @@ describe('the asset catalogue', () => {
     expect(colors).toEqual([lightPalette.appBar, darkPalette.appBar]);
   });
 });
+
+it('forwards launch URLs on the notification that the root view posts at its first render', () => {
+  const rootViewSource = readText(
+    'node_modules/react-native/React/Fabric/Mounting/ComponentViews/Root/RCTRootComponentView.mm',
+  );
+  const [, notificationName] = rootViewSource.match(/postNotificationName:(\w+)/)!;
+  expect(readText('ios/Crestline/SceneDelegate.swift')).toContain(
+    `Notification.Name("${notificationName}")`,
+  );
+});

@@ -21,19 +21,19 @@ function watchAndroidIntents(listener: FilesListener): void {
   void drainQueue();
 }
 
-/** SceneDelegate.swift has already resolved each URL's links and `..` components. */
+/**
+ * SceneDelegate.swift resolves each URL's links and `..` components, and sends the URLs that
+ * launched the app as events after the first render.
+ */
 function watchIosUrls(listener: FilesListener): void {
-  function handleUrl(url: string | null): void {
-    if (url?.startsWith(FILE_URL_PREFIX)) {
+  Linking.addEventListener('url', ({ url }) => {
+    if (url.startsWith(FILE_URL_PREFIX)) {
       const path = decodeFileUrl(url);
       const name = path.slice(path.lastIndexOf('/') + 1);
       const isTemporaryCopy = path.startsWith(`${RNFS.DocumentDirectoryPath}/Inbox/`);
       listener([{ path, name, sizeBytes: null, isTemporaryCopy }]);
     }
-  }
-
-  Linking.addEventListener('url', ({ url }) => handleUrl(url));
-  void Linking.getInitialURL().then(handleUrl);
+  });
 }
 
 /** Starts watching at once, and buffers the files that arrive while there is no subscriber. */

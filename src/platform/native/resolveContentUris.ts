@@ -4,10 +4,13 @@ import { getContentUrisModule } from './specs/NativeContentUris';
 /** Describes the files behind the URIs that another Android app supplied. */
 export async function resolveContentUris(uris: string[]): Promise<ExternalFile[]> {
   const entries = await getContentUrisModule().queryMetadata(uris);
-  return entries.map(({ uri, name, sizeBytes }) => ({
-    path: uri,
-    name,
-    sizeBytes,
-    isTemporaryCopy: false,
-  }));
+  return uris.map(uri => {
+    const metadata = entries.find(entry => entry.uri === uri);
+    return {
+      path: metadata?.uri ?? null,
+      name: metadata?.name ?? null,
+      sizeBytes: metadata?.sizeBytes ?? null,
+      isTemporaryCopy: false,
+    };
+  });
 }

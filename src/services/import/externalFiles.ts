@@ -15,7 +15,7 @@ export async function copyExternalFile(
   if (!isSupportedFileName(file.name)) {
     throw new ImportError('unsupportedExtension');
   }
-  if (isInDataDirectory(fileSystem, file)) {
+  if (!isExternalPath(fileSystem, file.path)) {
     throw new ImportError('inaccessibleFile');
   }
   assertSizeLimit(file.sizeBytes ?? 0);
@@ -34,13 +34,13 @@ export async function releaseExternalFile(
   fileSystem: FileSystem,
   file: ExternalFile,
 ): Promise<void> {
-  if (file.isTemporaryCopy && !isInDataDirectory(fileSystem, file)) {
+  if (file.isTemporaryCopy && isExternalPath(fileSystem, file.path)) {
     await removeTemporaryPath(fileSystem, file.path);
   }
 }
 
-function isInDataDirectory({ dataDirectory }: FileSystem, { path }: ExternalFile): boolean {
-  return path === dataDirectory || path.startsWith(`${dataDirectory}/`);
+function isExternalPath({ dataDirectory }: FileSystem, path: string | null): path is string {
+  return path !== null && path !== dataDirectory && !path.startsWith(`${dataDirectory}/`);
 }
 
 function assertSizeLimit(sizeBytes: number): void {

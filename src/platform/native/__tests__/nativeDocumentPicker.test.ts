@@ -41,13 +41,14 @@ describe('pickFiles', () => {
     ]);
   });
 
-  it("returns only the Android URIs that the native module accepts, as the user's originals", async () => {
+  it('gives a path only to the Android URIs that the native module accepts', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
     const uris = ['content://downloads/msf%3A12', 'file:///data/data/app/files/library/a.gpx'];
     picker.pick.mockResolvedValue(uris.map(uri => ({ uri })));
     contentUris.queryMetadata.mockResolvedValue([{ uri: uris[0], name: 'a.gpx', sizeBytes: 9 }]);
     expect(await nativeDocumentPicker.pickFiles()).toEqual([
       { path: uris[0], name: 'a.gpx', sizeBytes: 9, isTemporaryCopy: false },
+      { path: null, name: null, sizeBytes: null, isTemporaryCopy: false },
     ]);
     expect(contentUris.queryMetadata).toHaveBeenLastCalledWith(uris);
   });
