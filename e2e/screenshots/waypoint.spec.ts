@@ -13,7 +13,7 @@ test('edit a waypoint', async ({ page }) => {
   await tapControl(page, 'Delete');
   await captureScreenshots(page, 'waypoint-delete');
   await tapControl(page, 'Cancel');
-  await page.getByLabel('Name', { exact: true }).fill('');
+  await page.getByRole('textbox', { name: 'Name' }).fill('');
   await page.getByLabel('Latitude').fill('91');
   await page.getByLabel('Longitude').fill('east');
   await tapControl(page, 'Save');
@@ -28,7 +28,7 @@ test('add a waypoint', async ({ page }) => {
   await touch.release();
   await captureScreenshots(page, 'waypoint-add');
   // A browser shows no keyboard, so the window shrinks to the height that one leaves.
-  await page.getByLabel('Name', { exact: true }).fill('Bench');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Bench');
   await page.setViewportSize({ width: 390, height: 500 });
   await captureScreenshots(page, 'waypoint-keyboard');
 });

@@ -7,33 +7,34 @@ import { useEditRoute, type ApplyEdit } from './queries/useEditRoute';
 interface EditorScreen {
   /** The route as it was when the editor opened. */
   detail: RouteDetail;
-  /** True from a successful save until the screen has closed. Unmount UnsavedEditGuard then. */
-  isSaved: boolean;
+  /** Unmount UnsavedEditGuard while this is true, or it would block the closing. */
+  isClosing: boolean;
   /** Applies the edit and closes the screen, which stays open after a failure. */
   saveAndClose: (...edit: Parameters<ApplyEdit>) => Promise<void>;
+  discardAndClose: () => void;
 }
 
 /** The life cycle of a screen that makes one edit and then closes. */
 export function useEditorScreen(initialDetail: RouteDetail): EditorScreen {
   const navigation = useStackNavigation();
   const [detail] = useState(initialDetail);
-  const [isSaved, setIsSaved] = useState(false);
+  const [isClosing, setIsClosing] = useState(false);
   const applyEdit = useEditRoute(detail);
 
   // Undoing an earlier edit now would change the route under the editor.
   useEffect(hideSnackbar, []);
 
   useEffect(() => {
-    if (isSaved) {
+    if (isClosing) {
       navigation.goBack();
     }
-  }, [isSaved, navigation]);
+  }, [isClosing, navigation]);
 
   async function saveAndClose(...edit: Parameters<ApplyEdit>): Promise<void> {
     if (await applyEdit(...edit)) {
-      setIsSaved(true);
+      setIsClosing(true);
     }
   }
 
-  return { detail, isSaved, saveAndClose };
+  return { detail, isClosing, saveAndClose, discardAndClose: () => setIsClosing(true) };
 }

@@ -22,5 +22,8 @@ export function createI18n(languageTags: string[]): i18n {
     initAsync: false,
     interpolation: { escapeValue: false },
   });
+  // Digits follow the phone's region, like every other figure, even when its language is unsupported.
+  const numberFormat = new Intl.NumberFormat(languageTags[0]);
+  instance.services.formatter?.add('number', value => numberFormat.format(value));
   return instance;
 }

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useIsWritingRoute } from '../../hooks/queries/useRouteWrite';
 import { useModalStore } from '../../stores/modalStore';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Snackbar } from './Snackbar';
 import { WriteIndicator } from './WriteIndicator';
 
@@ -10,7 +11,7 @@ interface AppLayersProps {
   children: ReactNode;
 }
 
-/** Stacks, from the bottom: the screens, sheets and dialogs, the snackbar, the write indicator. */
+/** Stacks, from the bottom: the screens, sheets and dialogs, the snackbar, the input blockers. */
 export function AppLayers({ children }: AppLayersProps): ReactElement {
   const hasModal = useModalStore(state => state.modalIds.length > 0);
   const isWriting = useIsWritingRoute();
@@ -22,6 +23,7 @@ export function AppLayers({ children }: AppLayersProps): ReactElement {
         </View>
       </PortalProvider>
       <Snackbar />
+      <DoubleTapGuard />
       {isWriting && <WriteIndicator />}
     </>
   );

@@ -1,8 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useModalStore } from '../../stores/modalStore';
 import { hideSnackbar, useSnackbarStore } from '../../stores/snackbarStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -20,18 +19,21 @@ import { Touchable } from '../common/Touchable';
 const SHORT_DURATION_MS = 5_000;
 const LONG_DURATION_MS = 10_000;
 
-/** Shows the current message at the bottom, or at the top while a sheet or dialog is open. */
+/**
+ * Shows the current message at the bottom, or at the top while a sheet or dialog is open.
+ * A press on its text hides it early.
+ */
 export function Snackbar(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, bottomOffset } = useSnackbarStore();
   const hasModal = useModalStore(state => state.modalIds.length > 0);
-  useAnnouncement(message?.text);
 
   useEffect(() => {
     if (!message) {
       return;
     }
+    AccessibilityInfo.announceForAccessibility(message.text);
     const durationMs = message.action || message.isError ? LONG_DURATION_MS : SHORT_DURATION_MS;
     const timeout = setTimeout(hideSnackbar, durationMs);
     return () => clearTimeout(timeout);
@@ -55,7 +57,13 @@ export function Snackbar(): ReactElement {
           >
             <View style={styles.bar}>
               {message.isError && <Icon name="alert-circle" size={20} color="onInverseSurface" />}
-              <Text role="alert" color="onInverseSurface" style={styles.text}>
+              <Text
+                role="alert"
+                color="onInverseSurface"
+                onPress={hideSnackbar}
+                suppressHighlighting
+                style={styles.text}
+              >
                 {message.text}
               </Text>
               {message.action && (
@@ -92,6 +100,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: 12,
     paddingHorizontal: 16,
     borderRadius: RADII.button,
+    // Separates the bar from the app bar, which has the same colour in the light theme.
+    borderWidth: 0.5,
+    borderColor: colors.onSurfaceVariant,
     backgroundColor: colors.inverseSurface,
     boxShadow: FLOATING_SHADOW,
   },

@@ -39,7 +39,7 @@ export function Button({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
       {icon && <Icon name={icon} size={20} color={foreground} />}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
@@ -43,14 +42,8 @@ export function Chip({
   accessibilityHint,
 }: ChipProps): ReactElement {
   const styles = useStyles();
-  const { haptics } = useAdapters();
   const color = isSelected ? 'onAccent' : FOREGROUND_COLORS[variant];
   const isOverMap = variant === 'floating' || variant === 'unavailable';
-
-  function handlePress(): void {
-    haptics.playEffect('selection');
-    onPress();
-  }
 
   return (
     <Touchable
@@ -59,7 +52,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       aria-disabled={variant === 'unavailable'}
       accessibilityHint={accessibilityHint}
-      onPress={handlePress}
+      onPress={onPress}
       style={styles.target}
     >
       <View

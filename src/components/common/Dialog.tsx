@@ -1,25 +1,23 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII } from '../../theme/metrics';
-import { ModalLayer } from './ModalLayer';
+import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 import { Text } from './Text';
 
-interface DialogProps {
+interface DialogProps extends ModalLayerProps {
   title: string;
-  onDismiss: () => void;
-  children: ReactNode;
 }
 
 /** A centred modal card, open while it is mounted. */
-export function Dialog({ title, onDismiss, children }: DialogProps): ReactElement {
+export function Dialog({ title, children, ...layerProps }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAnnouncement(title);
   return (
-    <ModalLayer onDismiss={onDismiss}>
+    <ModalLayer {...layerProps}>
       <View style={[styles.container, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View role="dialog" aria-label={title} style={styles.card}>
           <ScrollView

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
-import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { useSidePanelWidth } from '../../hooks/useSidePanelWidth';
 import { useSnackbarOffset } from '../../hooks/useSnackbarOffset';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BUTTON_HEIGHT, FLOATING_SHADOW, RADII } from '../../theme/metrics';
+import { FormScrollView } from './FormScrollView';
 
 const FOOTER_PADDING = 12;
 const MIN_MAP_HEIGHT = 190;
@@ -26,7 +26,6 @@ export function EditorLayout({ renderMap, footer, children }: EditorLayoutProps)
   const sidePanelWidth = useSidePanelWidth();
   const isKeyboardVisible = useIsKeyboardVisible();
   const bottomInset = isKeyboardVisible ? 0 : insets.bottom;
-  const focusScrollProps = useScrollToFocusedInput();
   useSnackbarOffset(bottomInset + BUTTON_HEIGHT + FOOTER_PADDING);
 
   return (
@@ -40,14 +39,7 @@ export function EditorLayout({ renderMap, footer, children }: EditorLayoutProps)
           { paddingLeft: insets.left, paddingBottom: bottomInset },
         ]}
       >
-        <ScrollView
-          {...focusScrollProps}
-          contentContainerStyle={styles.content}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          {children}
-        </ScrollView>
+        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         <View style={styles.footer}>{footer}</View>
       </View>
     </View>
@@ -68,6 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  content: { gap: 12, paddingHorizontal: 16, paddingTop: 12 },
-  footer: { paddingHorizontal: 16, paddingVertical: FOOTER_PADDING },
+  content: { gap: 12, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4 },
+  footer: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: FOOTER_PADDING },
 }));

@@ -32,7 +32,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, variant === 'floating' && styles.floating, style]}
     >
       <View style={variant === 'round' && styles.disc}>

@@ -55,12 +55,7 @@ export function ListRow({
   );
 
   return onPress ? (
-    <Touchable
-      disabled={isDisabled}
-      onPress={() => onPress()}
-      style={style}
-      {...accessibilityProps}
-    >
+    <Touchable disabled={isDisabled} onPress={onPress} style={style} {...accessibilityProps}>
       {content}
     </Touchable>
   ) : (

@@ -7,9 +7,11 @@ import { registerModal, useModalStore } from '../../stores/modalStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
 
-interface ModalLayerProps {
-  /** Called for a press on the scrim and for Android's back button. */
+export interface ModalLayerProps {
+  /** Called for a press on the scrim, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
+  /** Makes a press on the scrim hide the keyboard in place of calling onDismiss. */
+  hasTypedText?: boolean;
   children: ReactNode;
 }
 
@@ -20,7 +22,7 @@ interface ModalLayerProps {
  * one closes. The children therefore have no navigation context, and they receive props one render
  * late: give a text input `defaultValue`, or keep its state inside the children.
  */
-export function ModalLayer({ onDismiss, children }: ModalLayerProps): ReactElement {
+export function ModalLayer({ onDismiss, hasTypedText, children }: ModalLayerProps): ReactElement {
   const styles = useStyles();
   const modalId = useId();
   const isTopmost = useModalStore(state => state.modalIds.at(-1) === modalId);
@@ -35,11 +37,17 @@ export function ModalLayer({ onDismiss, children }: ModalLayerProps): ReactEleme
       <Animated.View
         key={modalId}
         aria-hidden={!isTopmost}
+        onAccessibilityEscape={onDismiss}
         entering={FadeIn.duration(MOTION_DURATION_MS)}
         exiting={FadeOut.duration(MOTION_DURATION_MS)}
         style={StyleSheet.absoluteFill}
       >
-        <Pressable aria-hidden focusable={false} onPress={() => onDismiss()} style={styles.scrim} />
+        <Pressable
+          aria-hidden
+          focusable={false}
+          onPress={() => (hasTypedText ? Keyboard.dismiss() : onDismiss())}
+          style={styles.scrim}
+        />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>
           {children}
         </KeyboardAvoidingView>

@@ -33,7 +33,7 @@ export function Notice({
         {text}
       </Text>
       {action && (
-        <Touchable onPress={() => action.onPress()} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="footnoteStrong" color="onAccentContainer">
             {action.label}
           </Text>

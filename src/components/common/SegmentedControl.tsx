@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { Text } from './Text';
@@ -26,12 +25,6 @@ export function SegmentedControl<Value extends string>({
   onSelect,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const { haptics } = useAdapters();
-
-  function handlePress(value: Value): void {
-    haptics.playEffect('selection');
-    onSelect(value);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
@@ -44,7 +37,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-label={option.accessibilityLabel}
             aria-checked={isSelected}
-            onPress={() => handlePress(option.value)}
+            onPress={() => onSelect(option.value)}
             style={styles.target}
           >
             <View style={[styles.option, isSelected && styles.thumb]}>

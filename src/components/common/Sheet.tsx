@@ -1,23 +1,25 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useScrollToFocusedInput } from '../../hooks/useScrollToFocusedInput';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII } from '../../theme/metrics';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
-import { ModalLayer } from './ModalLayer';
+import { ModalLayer, type ModalLayerProps } from './ModalLayer';
 import { SheetHandle } from './SheetHandle';
 import { Text } from './Text';
 
 const ENTRY_OFFSET = 160;
 const DISMISS_OFFSET = 80;
+/** In a shorter window a title of four lines would leave little room for the content. */
+const MIN_HEIGHT_FOR_LONG_TITLE = 400;
 
-interface SheetProps {
+interface SheetProps extends Pick<ModalLayerProps, 'hasTypedText'> {
   title: string;
   /** Shown before the title. */
   leading?: ReactNode;
@@ -26,6 +28,7 @@ interface SheetProps {
   footer?: ReactNode;
   /** Leaves scrolling and padding to the children. */
   hasVirtualizedList?: boolean;
+  scrollViewRef?: RefObject<ScrollView | null>;
   children: ReactNode;
 }
 
@@ -33,7 +36,7 @@ interface SheetProps {
 export function Sheet(props: SheetProps): ReactElement {
   useAnnouncement(props.title);
   return (
-    <ModalLayer onDismiss={props.onClose}>
+    <ModalLayer hasTypedText={props.hasTypedText} onDismiss={props.onClose}>
       <SheetPanel {...props} />
     </ModalLayer>
   );
@@ -45,12 +48,14 @@ function SheetPanel({
   onClose,
   footer,
   hasVirtualizedList,
+  scrollViewRef,
   children,
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
-  const focusScrollProps = useScrollToFocusedInput();
+  const { height, fontScale } = useWindowDimensions();
+  const titleLineCount = height / fontScale < MIN_HEIGHT_FOR_LONG_TITLE ? 2 : 4;
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offsetY]);
@@ -69,7 +74,12 @@ function SheetPanel({
   });
 
   return (
-    <View style={[styles.container, { paddingTop: insets.top + 12 }]}>
+    <View
+      style={[
+        styles.container,
+        { paddingTop: insets.top + 12, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
       <Animated.View
         role="dialog"
         aria-label={title}
@@ -80,7 +90,12 @@ function SheetPanel({
             <SheetHandle />
             <View style={styles.header}>
               {leading}
-              <Text role="heading" variant="title" numberOfLines={4} style={styles.fill}>
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={titleLineCount}
+                style={styles.fill}
+              >
                 {title}
               </Text>
               <IconButton
@@ -96,14 +111,9 @@ function SheetPanel({
         {hasVirtualizedList ? (
           children
         ) : (
-          <ScrollView
-            {...focusScrollProps}
-            contentContainerStyle={styles.content}
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-          >
+          <FormScrollView scrollViewRef={scrollViewRef} contentContainerStyle={styles.content}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
@@ -135,6 +145,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingRight: 12,
     paddingVertical: 8,
   },
-  content: { gap: 16, paddingHorizontal: 16, paddingBottom: 16 },
-  footer: { gap: 4, paddingHorizontal: 16, paddingTop: 4, paddingBottom: 12 },
+  content: { gap: 16, paddingHorizontal: 16, paddingBottom: 12 },
+  footer: { paddingHorizontal: 16, paddingTop: 8, paddingBottom: 12 },
 }));

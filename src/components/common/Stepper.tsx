@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII } from '../../theme/metrics';
 import { IconButton } from './IconButton';
@@ -30,9 +31,12 @@ export function Stepper({
   const styles = useStyles();
   const { t } = useTranslation();
   const { haptics } = useAdapters();
+  const [hasStepped, setHasStepped] = useState(false);
+  useAnnouncement(hasStepped ? value : null);
 
   function handleStep(direction: StepDirection): void {
     haptics.playEffect('selection');
+    setHasStepped(true);
     onStep(direction);
   }
 
@@ -44,7 +48,7 @@ export function Stepper({
         isDisabled={!canDecrease}
         onPress={() => handleStep(-1)}
       />
-      <View accessible aria-label={`${label}: ${value}`} aria-live="polite" style={styles.readout}>
+      <View accessible aria-label={`${label}: ${value}`} style={styles.readout}>
         <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
           {label}
         </Text>

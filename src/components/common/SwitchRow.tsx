@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
-import { useAdapters } from '../../context/AdaptersContext';
 import { useTheme } from '../../theme/useTheme';
 import { ListRow, type ListRowProps } from './ListRow';
 
@@ -12,19 +11,13 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
 /** A row that is one switch: a press anywhere on it toggles. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
-  const { haptics } = useAdapters();
-
-  function handlePress(): void {
-    haptics.playEffect('selection');
-    onChange(!isOn);
-  }
 
   return (
     <ListRow
       {...rowProps}
       role="switch"
       aria-checked={isOn}
-      onPress={handlePress}
+      onPress={() => onChange(!isOn)}
       trailing={
         <View aria-hidden style={styles.indicator}>
           <Switch

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -27,6 +27,7 @@ interface LineEditorProps extends Omit<LineEditorMapProps, 'insets'> {
   canApply: boolean;
   hasUnsavedEdit: boolean;
   onApply: () => void;
+  onCancel: () => void;
   /** The figures that preview the result. */
   children: ReactNode;
 }
@@ -39,6 +40,7 @@ export function LineEditor({
   canApply,
   hasUnsavedEdit,
   onApply,
+  onCancel,
   children,
   ...mapProps
 }: LineEditorProps): ReactElement {
@@ -47,14 +49,6 @@ export function LineEditor({
   const { detail, handles, keptRange } = mapProps;
   const showsDragHint = useWindowDimensions().height >= MIN_HINT_WINDOW_HEIGHT;
   useAnnouncement(limitMessage);
-
-  // Cancel leaves without a question, so it unmounts UnsavedEditGuard first.
-  const [isCancelled, setIsCancelled] = useState(false);
-  useEffect(() => {
-    if (isCancelled) {
-      navigation.goBack();
-    }
-  }, [isCancelled, navigation]);
 
   return (
     <>
@@ -81,7 +75,7 @@ export function LineEditor({
             label={t('common.apply')}
             isDisabled={!canApply}
             onPress={onApply}
-            onCancel={() => setIsCancelled(true)}
+            onCancel={onCancel}
           />
         }
       >
@@ -98,12 +92,12 @@ export function LineEditor({
           <HandleSteppers path={detail.path} handles={handles} />
         </View>
       </EditorLayout>
-      {hasUnsavedEdit && !isCancelled && <UnsavedEditGuard />}
+      {hasUnsavedEdit && <UnsavedEditGuard />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   controls: { gap: 4 },
-  figures: { flexDirection: 'row', gap: 8 },
+  figures: { flexDirection: 'row', gap: 8, marginBottom: 4 },
 });

@@ -13,7 +13,7 @@ import { PreviewFigure } from './PreviewFigure';
 export function MoveStartEditor({ initialDetail, styleId }: EditorProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatElevation } = useFormatter();
-  const { detail, isSaved, saveAndClose } = useEditorScreen(initialDetail);
+  const { detail, isClosing, saveAndClose, discardAndClose } = useEditorScreen(initialDetail);
   const { route, segments, path } = detail;
   const [pointIndex, setPointIndex] = useState(0);
   const startM = path.cumDist[pointIndex];
@@ -46,8 +46,9 @@ export function MoveStartEditor({ initialDetail, styleId }: EditorProps): ReactE
       handles={[handle]}
       notice={route.stats.hasTime ? t('editing.moveStart.timestampNotice') : undefined}
       canApply={hasMoved}
-      hasUnsavedEdit={hasMoved && !isSaved}
+      hasUnsavedEdit={hasMoved && !isClosing}
       onApply={handleApply}
+      onCancel={discardAndClose}
     >
       <PreviewFigure
         label={t('editing.moveStart.offset')}

@@ -17,7 +17,7 @@ export function RouteNameButton({ name, onPress }: RouteNameButtonProps): ReactE
   return (
     <Touchable
       aria-label={t('editing.rename.button', { name })}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.button}
     >
       <Text

@@ -12,7 +12,7 @@ import { PreviewFigure } from './PreviewFigure';
 export function SplitEditor({ initialDetail, styleId }: EditorProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance } = useFormatter();
-  const { detail, isSaved, saveAndClose } = useEditorScreen(initialDetail);
+  const { detail, isClosing, saveAndClose, discardAndClose } = useEditorScreen(initialDetail);
   const { segments, path } = detail;
   const { handle, groupRange, hasMoved } = useSplitHandle(detail);
   const { pointIndex } = handle;
@@ -49,8 +49,9 @@ export function SplitEditor({ initialDetail, styleId }: EditorProps): ReactEleme
       showsArrows={false}
       limitMessage={groupRange ? undefined : t('editing.split.atBoundary')}
       canApply={groupRange !== undefined}
-      hasUnsavedEdit={hasMoved && !isSaved}
+      hasUnsavedEdit={hasMoved && !isClosing}
       onApply={handleApply}
+      onCancel={discardAndClose}
     >
       {renderPart(t('editing.split.firstStage'), groupRange?.startIndex, pointIndex)}
       {renderPart(t('editing.split.secondStage'), pointIndex, groupRange?.endIndex)}

@@ -10,7 +10,7 @@ import { TrimFigures } from './TrimFigures';
 
 export function TrimEditor({ initialDetail, styleId }: EditorProps): ReactElement {
   const { t } = useTranslation();
-  const { detail, isSaved, saveAndClose } = useEditorScreen(initialDetail);
+  const { detail, isClosing, saveAndClose, discardAndClose } = useEditorScreen(initialDetail);
   const { segments, path } = detail;
   const { handles, keptRange, isTrimmed, isAtMinimumLength } = useTrimHandles(path);
   const excludedGroupCount = groupSegments(
@@ -40,8 +40,9 @@ export function TrimEditor({ initialDetail, styleId }: EditorProps): ReactElemen
       }
       limitMessage={isAtMinimumLength ? t('editing.trim.minimumLength') : undefined}
       canApply={isTrimmed}
-      hasUnsavedEdit={isTrimmed && !isSaved}
+      hasUnsavedEdit={isTrimmed && !isClosing}
       onApply={handleApply}
+      onCancel={discardAndClose}
     >
       <TrimFigures detail={detail} keptRange={keptRange} />
     </LineEditor>

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
-import { useFormatter } from '../../context/SettingsContext';
 import { useFileExport, type ExportDestination } from '../../hooks/export/useFileExport';
 import { buildArchiveFileName, exportArchive } from '../../services/export/exportArchive';
 import type { Route } from '../../types/route';
@@ -22,7 +21,6 @@ interface ArchiveExportSheetProps {
 export function ArchiveExportSheet({ routes, onClose }: ArchiveExportSheetProps): ReactElement {
   const adapters = useAdapters();
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   const [fileName] = useState(() => buildArchiveFileName(new Date()));
   const fileExport = useFileExport(onClose);
   const count = routes.length;
@@ -42,7 +40,7 @@ export function ArchiveExportSheet({ routes, onClose }: ArchiveExportSheetProps)
           isHighlighted
           icon="archive-outline"
           title={fileName}
-          subtitle={t('exporting.archive.content', { count, number: formatNumber(count) })}
+          subtitle={t('exporting.archive.content', { count })}
         />
       </Card>
       <Section title={t('exporting.archive.backup')}>

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { LayoutChangeEvent } from 'react-native';
 import type { ExportSummary } from '../../services/export/summarizeExport';
 import type { ExportOptions } from '../../types/export';
 import { Badge } from '../common/Badge';
@@ -13,6 +14,8 @@ interface ExportOptionsCardProps {
   summary: ExportSummary;
   options: ExportOptions;
   onChange: (changes: ExportOptions) => void;
+  /** Receives the card's offset in its parent once the expanded options have been laid out. */
+  onExpanded: (y: number) => void;
 }
 
 /** The options that apply to the route, collapsed at first. Without any, it renders nothing. */
@@ -20,17 +23,26 @@ export function ExportOptionsCard({
   summary,
   options,
   onChange,
+  onExpanded,
 }: ExportOptionsCardProps): ReactElement | null {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const wasExpandedRef = useRef(false);
   const { pointLimits, applicableFlags } = summary;
   const activeCount = Object.values(options).filter(Boolean).length;
   if (pointLimits.length === 0 && applicableFlags.length === 0) {
     return null;
   }
 
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    if (isExpanded && !wasExpandedRef.current) {
+      onExpanded(nativeEvent.layout.y);
+    }
+    wasExpandedRef.current = isExpanded;
+  }
+
   return (
-    <Card>
+    <Card onLayout={handleLayout}>
       <ListRow
         title={t('exporting.options')}
         icon="options-outline"

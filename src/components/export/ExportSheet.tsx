@@ -1,6 +1,12 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ScrollView,
+  type TextInput,
+} from 'react-native';
 import { useAdapters } from '../../context/AdaptersContext';
 import { useExportContent } from '../../hooks/export/useExportContent';
 import { useFileExport, type ExportDestination } from '../../hooks/export/useFileExport';
@@ -39,6 +45,7 @@ export function ExportSheet({
   const adapters = useAdapters();
   const { t } = useTranslation();
   const nameInputRef = useRef<TextInput>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const [format, setFormat] = useState<ExportFormat>('gpx');
   const [fileName, setFileName] = useState(name);
   const [options, setOptions] = useState<ExportOptions>({});
@@ -67,6 +74,8 @@ export function ExportSheet({
     <Sheet
       title={segments ? t('exporting.stageTitle') : t('exporting.export')}
       onClose={onClose}
+      hasTypedText={fileName !== name}
+      scrollViewRef={scrollViewRef}
       footer={hasActions && <ExportActions fileExport={fileExport} onExport={handleExport} />}
     >
       <View
@@ -88,36 +97,35 @@ export function ExportSheet({
           summary={summary}
           onChange={setFileName}
         />
-        <View style={styles.section}>
-          {summary && (
-            <ExportOptionsCard
-              summary={summary}
-              options={options}
-              onChange={changes => setOptions(previous => ({ ...previous, ...changes }))}
+        {summary && (
+          <ExportOptionsCard
+            summary={summary}
+            options={options}
+            onChange={changes => setOptions(previous => ({ ...previous, ...changes }))}
+            onExpanded={y => scrollViewRef.current?.scrollTo({ y })}
+          />
+        )}
+        {segments ? (
+          <Notice text={t('exporting.sensorData')} />
+        ) : (
+          <Card>
+            <ListRow
+              aria-label={t('exporting.shareOriginal')}
+              accessibilityHint={t('exporting.shareOriginalHint')}
+              title={t('exporting.shareOriginal')}
+              subtitle={t('exporting.shareOriginalHint')}
+              icon="document-outline"
+              onPress={handleShareOriginal}
             />
-          )}
-          {segments ? (
-            <Notice text={t('exporting.sensorData')} />
-          ) : (
-            <Card>
-              <ListRow
-                aria-label={t('exporting.shareOriginal')}
-                accessibilityHint={t('exporting.shareOriginalHint')}
-                title={t('exporting.shareOriginal')}
-                subtitle={t('exporting.shareOriginalHint')}
-                icon="document-outline"
-                onPress={handleShareOriginal}
-              />
-            </Card>
-          )}
-        </View>
+          </Card>
+        )}
       </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  form: { gap: 16 },
+  form: { gap: 12 },
   disabled: { opacity: 0.45, pointerEvents: 'none' },
   section: { gap: 8 },
 });

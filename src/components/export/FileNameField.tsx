@@ -2,7 +2,6 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { MAX_ROUTE_NAME_LENGTH } from '../../constants/limits';
-import { useFormatter } from '../../context/SettingsContext';
 import { buildFileName } from '../../services/export/exportFileNames';
 import type { ExportSummary } from '../../services/export/summarizeExport';
 import type { ExportFormat } from '../../types/export';
@@ -29,12 +28,13 @@ export function FileNameField({
   onChange,
 }: FileNameFieldProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   const fileName = buildFileName(name, format);
-  const countTexts = (['pointCount', 'waypointCount'] as const).flatMap(key => {
-    const count = summary?.[key];
-    return count ? [t(`exporting.${key}`, { count, number: formatNumber(count) })] : [];
-  });
+  const { pointCount = 0, waypointCount = 0 } = summary ?? {};
+  const contentTexts = [
+    pointCount > 0 && t('exporting.pointCount', { count: pointCount }),
+    waypointCount > 0 && t('common.waypointCount', { count: waypointCount }),
+    t('exporting.originalUnchanged'),
+  ];
 
   return (
     <View style={styles.container}>
@@ -53,7 +53,7 @@ export function FileNameField({
         <Text variant="footnote">{t('exporting.adjustedName', { fileName })}</Text>
       )}
       <Text variant="footnote" color="onSurfaceVariant">
-        {[...countTexts, t('exporting.originalUnchanged')].join(' · ')}
+        {contentTexts.filter(Boolean).join(' · ')}
       </Text>
     </View>
   );

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAdapters } from '../../context/AdaptersContext';
 import type { ExportFormat } from '../../types/export';
 import type { IconName } from '../../types/icon';
 import { Card } from '../common/Card';
@@ -21,13 +20,7 @@ interface FormatPickerProps {
 }
 
 export function FormatPicker({ selectedFormat, onSelect }: FormatPickerProps): ReactElement {
-  const { haptics } = useAdapters();
   const { t } = useTranslation();
-
-  function handlePress(format: ExportFormat): void {
-    haptics.playEffect('selection');
-    onSelect(format);
-  }
 
   return (
     <Section title={t('exporting.format')}>
@@ -53,7 +46,7 @@ export function FormatPicker({ selectedFormat, onSelect }: FormatPickerProps): R
                   size={24}
                 />
               }
-              onPress={() => handlePress(format)}
+              onPress={() => onSelect(format)}
             />
           );
         })}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/SettingsContext';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { ExportSummary } from '../../services/export/summarizeExport';
 import { Chip } from '../common/Chip';
 import { Notice } from '../common/Notice';
@@ -22,15 +23,15 @@ export function PointLimitPicker({
   const { formatNumber } = useFormatter();
   const { pointLimits, pointCount, sourcePointCount, exceedsPointLimit } = summary;
   const counts = { kept: formatNumber(pointCount), total: formatNumber(sourcePointCount) };
+  const resultText = selectedLimit === undefined ? null : t('exporting.limitedPoints', counts);
+  useAnnouncement(resultText);
 
   return (
     <View style={styles.container}>
       <View>
         <Text variant="subtitle">{t('exporting.limitPoints')}</Text>
-        <Text aria-live="polite" variant="footnote" color="onSurfaceVariant">
-          {selectedLimit === undefined
-            ? t('exporting.limitPointsHint')
-            : t('exporting.limitedPoints', counts)}
+        <Text variant="footnote" color="onSurfaceVariant">
+          {resultText ?? t('exporting.limitPointsHint')}
         </Text>
       </View>
       <View role="radiogroup" aria-label={t('exporting.limitPoints')} style={styles.chips}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FileResult } from '../../stores/importQueueStore';
-import { CardList } from '../library/CardList';
+import { CardList } from '../common/CardList';
 import { ImportResultRow, type ImportResultHandlers } from './ImportResultRow';
 
 interface ImportResultListProps extends ImportResultHandlers {

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '../../context/AdaptersContext';
-import { useFormatter } from '../../context/SettingsContext';
 import { useRouteWrite } from '../../hooks/queries/useRouteWrite';
 import { deleteRoutes } from '../../services/deleteRoutes';
 import { showSnackbar } from '../../stores/snackbarStore';
@@ -23,13 +22,8 @@ export function DeleteRoutesDialog({
 }: DeleteRoutesDialogProps): ReactElement {
   const adapters = useAdapters();
   const runWrite = useRouteWrite();
-  const { formatNumber } = useFormatter();
   const { t } = useTranslation();
-  const values = {
-    count: routes.length,
-    number: formatNumber(routes.length),
-    name: routes[0].name,
-  };
+  const values = { count: routes.length, name: routes[0].name };
 
   async function handleConfirm(): Promise<void> {
     onClose();

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFormatter } from '../../context/SettingsContext';
 import { SORT_KEYS } from '../../hooks/library/sortRoutes';
 import { useColumnCount } from '../../hooks/library/useColumnCount';
 import type { RouteFilter } from '../../hooks/library/useRouteFilter';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { Chip } from '../common/Chip';
 import { SearchField } from '../common/SearchField';
@@ -24,11 +24,11 @@ export function FilterBar({ filter }: FilterBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   const { width, fontScale } = useWindowDimensions();
   const isWide = useColumnCount() > 1;
   const { order } = filter;
-  const count = filter.visibleRoutes.length;
+  const countText = t('library.routeCount', { count: filter.visibleRoutes.length });
+  useAnnouncement(filter.query === '' ? null : countText);
 
   return (
     <View style={[styles.bar, { paddingLeft: insets.left, paddingRight: insets.right }]}>
@@ -64,8 +64,8 @@ export function FilterBar({ filter }: FilterBarProps): ReactElement {
             ))}
           </View>
           {width >= MIN_WIDTH_FOR_COUNT * fontScale && (
-            <Text aria-live="polite" variant="footnote" color="onSurfaceVariant">
-              {t('library.routeCount', { count, number: formatNumber(count) })}
+            <Text variant="footnote" color="onSurfaceVariant">
+              {countText}
             </Text>
           )}
         </ScrollView>

@@ -27,7 +27,7 @@ export function LibraryAppBar({ onStartSelection }: LibraryAppBarProps): ReactEl
           <IconButton
             icon="settings-outline"
             color="onAppBar"
-            label={t('library.settings')}
+            label={t('settings.title')}
             onPress={() => navigation.navigate('Settings')}
           />
         </>

@@ -6,10 +6,10 @@ import { useFormatter } from '../../context/SettingsContext';
 import { useMergeForm } from '../../hooks/library/useMergeForm';
 import type { Route } from '../../types/route';
 import { Button } from '../common/Button';
+import { CardList } from '../common/CardList';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
 import { TextField } from '../common/TextField';
-import { CardList } from './CardList';
 import { MergeOrderRow } from './MergeOrderRow';
 
 interface MergeSheetProps {
@@ -21,13 +21,13 @@ interface MergeSheetProps {
 
 export function MergeSheet({ routes, onClose, onMerged }: MergeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { formatDistance, formatNumber } = useFormatter();
+  const { formatDistance } = useFormatter();
   const form = useMergeForm(routes, onMerged);
   const distanceM = routes.reduce((sum, route) => sum + route.stats.distanceM, 0);
 
   return (
     <Sheet
-      title={t('library.merge.title', { number: formatNumber(routes.length) })}
+      title={t('library.merge.title', { count: routes.length })}
       onClose={onClose}
       footer={
         <Button
@@ -36,6 +36,7 @@ export function MergeSheet({ routes, onClose, onMerged }: MergeSheetProps): Reac
           onPress={form.submitMerge}
         />
       }
+      hasTypedText={form.hasTypedName}
       hasVirtualizedList
     >
       <CardList
@@ -44,8 +45,9 @@ export function MergeSheet({ routes, onClose, onMerged }: MergeSheetProps): Reac
         ListHeaderComponent={
           <View style={styles.header}>
             <TextField
+              key={form.suggestedName}
               label={t('library.merge.nameLabel')}
-              defaultValue={form.initialName}
+              defaultValue={form.suggestedName}
               error={form.nameError}
               maxLength={MAX_ROUTE_NAME_LENGTH}
               selectTextOnFocus

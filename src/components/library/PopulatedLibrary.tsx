@@ -1,11 +1,11 @@
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRouteFilter } from '../../hooks/library/useRouteFilter';
 import { useRouteSelection } from '../../hooks/library/useRouteSelection';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
+import { useOpenRoute } from '../../hooks/useOpenRoute';
 import { useSnackbarOffset } from '../../hooks/useSnackbarOffset';
-import { useStackNavigation } from '../../navigation/screenParams';
 import type { Route } from '../../types/route';
 import { StateMessage } from '../common/StateMessage';
 import { ArchiveExportSheet } from '../export/ArchiveExportSheet';
@@ -24,7 +24,7 @@ interface PopulatedLibraryProps {
 
 export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
+  const openRoute = useOpenRoute();
   const filter = useRouteFilter(routes);
   const selection = useRouteSelection(routes);
   const { selectedIds, selectedRoutes, endSelection } = selection;
@@ -32,13 +32,6 @@ export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElemen
   const [{ height: footerHeight }, handleFooterLayout] = useLayoutSize({ width: 0, height: 0 });
   useSnackbarOffset(footerHeight);
 
-  const handleOpen = useCallback(
-    (route: Route) => {
-      Keyboard.dismiss();
-      navigation.navigate('RouteMap', { routeId: route.id });
-    },
-    [navigation],
-  );
   const handleDelete = useCallback(
     (route: Route) => setModal({ action: 'delete', routes: [route] }),
     [],
@@ -51,7 +44,7 @@ export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElemen
   function handleMerged(route: Route): void {
     closeModal();
     endSelection();
-    handleOpen(route);
+    openRoute(route);
   }
 
   return (
@@ -68,7 +61,7 @@ export function PopulatedLibrary({ routes }: PopulatedLibraryProps): ReactElemen
             filter={filter}
             selectedIds={selectedIds}
             bottomInset={footerHeight}
-            onOpen={handleOpen}
+            onOpen={openRoute}
             onToggleSelection={selection.toggleRoute}
             onDelete={handleDelete}
           />

@@ -42,7 +42,6 @@ export const RouteRow = memo(function RouteRow({
 
   function handlePress(): void {
     if (isSelecting) {
-      haptics.playEffect('selection');
       onToggleSelection(route);
     } else {
       onOpen(route);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatter } from '../../context/SettingsContext';
 import type { RouteSelection } from '../../hooks/library/useRouteSelection';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
@@ -19,9 +18,8 @@ interface SelectionAppBarProps {
 
 export function SelectionAppBar({ selection, visibleRoutes }: SelectionAppBarProps): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   const count = selection.selectedRoutes.length;
-  const title = t('library.selectedCount', { count, number: formatNumber(count) });
+  const title = t('library.selectedCount', { count });
   const isAllSelected =
     count > 0 && visibleRoutes.every(({ id }) => selection.selectedIds?.has(id));
   useAnnouncement(title);

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAdapters } from '../../context/AdaptersContext';
 import { MAP_STYLE_IDS } from '../../map/mapStyles';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII } from '../../theme/metrics';
@@ -28,10 +27,8 @@ export function MapStyleSheet({
 }: MapStyleSheetProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
 
   function handleSelect(styleId: MapStyleId): void {
-    haptics.playEffect('selection');
     onSelect(styleId);
     onClose();
   }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { Text } from '../common/Text';
@@ -36,15 +35,9 @@ export function OptionGrid({
   onSelect,
 }: OptionGridProps): ReactElement {
   const styles = useStyles();
-  const { haptics } = useAdapters();
   const { fontScale } = useWindowDimensions();
   // Rounded down, so that rounding to pixels cannot push the last column into the next row.
   const widthPercent = Math.floor(1000 / Math.ceil(columnCount / Math.max(fontScale, 1))) / 10;
-
-  function handlePress(value: number): void {
-    haptics.playEffect('selection');
-    onSelect(value);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -57,7 +50,7 @@ export function OptionGrid({
             aria-label={option.accessibilityLabel}
             aria-checked={isSelected}
             disabled={option.isDisabled}
-            onPress={() => handlePress(option.value)}
+            onPress={() => onSelect(option.value)}
             style={[styles.cell, { width: `${widthPercent}%` }]}
           >
             <View style={[styles.chip, isSelected && styles.selected]}>

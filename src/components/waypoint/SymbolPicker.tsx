@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { getWaypointSymbol, WAYPOINT_SYMBOLS } from '../../constants/waypointSymbols';
-import { useAdapters } from '../../context/AdaptersContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { Icon } from '../common/Icon';
@@ -20,24 +19,20 @@ interface SymbolPickerProps {
 export function SymbolPicker({ symbol, onChange }: SymbolPickerProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { haptics } = useAdapters();
   const selectedOption = getWaypointSymbol(symbol);
-  // An initial symbol that would be out of view comes first.
-  const [options] = useState(() =>
-    WAYPOINT_SYMBOLS.indexOf(selectedOption) < VISIBLE_OPTION_COUNT
+  // Several symbols share an option, so choosing the initial option restores initialSymbol.
+  const [initialSymbol] = useState(symbol);
+  const initialOption = getWaypointSymbol(initialSymbol);
+  // An initial option that would be out of view comes first.
+  const options =
+    WAYPOINT_SYMBOLS.indexOf(initialOption) < VISIBLE_OPTION_COUNT
       ? WAYPOINT_SYMBOLS
-      : [...new Set([selectedOption, ...WAYPOINT_SYMBOLS])],
-  );
-
-  function handleSelect(nextSymbol: string | null): void {
-    haptics.playEffect('selection');
-    onChange(nextSymbol);
-  }
+      : [...new Set([initialOption, ...WAYPOINT_SYMBOLS])];
 
   return (
     <View role="radiogroup" aria-label={t('waypoint.symbol')} style={styles.field}>
       <Text variant="bodyStrong" color="onSurfaceVariant">
-        {t('waypoint.symbol')}
+        {t('waypoint.symbol')} · {t(selectedOption.labelKey)}
       </Text>
       <ScrollView
         horizontal
@@ -52,7 +47,7 @@ export function SymbolPicker({ symbol, onChange }: SymbolPickerProps): ReactElem
             role="radio"
             aria-label={t(option.labelKey)}
             aria-checked={option === selectedOption}
-            onPress={() => handleSelect(option.symbol)}
+            onPress={() => onChange(option === initialOption ? initialSymbol : option.symbol)}
             style={[styles.option, option === selectedOption && styles.selected]}
           >
             <Icon name={option.icon} color={option === selectedOption ? 'onAccent' : 'onSurface'} />

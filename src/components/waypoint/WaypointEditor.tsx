@@ -7,22 +7,20 @@ import { useStackNavigation } from '../../navigation/screenParams';
 import { buildWaypointDeletion, buildWaypointSave } from '../../services/waypointEdits';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { Coordinate } from '../../types/geometry';
-import type { RouteDetail, Waypoint } from '../../types/route';
-import type { MapStyleId } from '../../types/settings';
+import type { Waypoint } from '../../types/route';
 import { AppBar } from '../common/AppBar';
 import { Button } from '../common/Button';
 import { ButtonPair } from '../common/ButtonPair';
 import { ConfirmDialog } from '../common/ConfirmDialog';
 import { EditorLayout } from '../common/EditorLayout';
 import { UnsavedEditGuard } from '../common/UnsavedEditGuard';
+import type { EditorProps } from '../editing/EditorProps';
 import { WaypointEditorMap } from './WaypointEditorMap';
 import { WaypointFormFields } from './WaypointFormFields';
 
-interface WaypointEditorProps {
-  initialDetail: RouteDetail;
+interface WaypointEditorProps extends EditorProps {
   /** One of the route's waypoints, or a new one to add. */
   waypoint: Waypoint;
-  styleId: MapStyleId;
 }
 
 export function WaypointEditor({
@@ -32,7 +30,7 @@ export function WaypointEditor({
 }: WaypointEditorProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { detail, isSaved, saveAndClose } = useEditorScreen(initialDetail);
+  const { detail, isClosing, saveAndClose } = useEditorScreen(initialDetail);
   const { form, draft, moveTo } = useWaypointForm(waypoint);
   const [mapCenter, setMapCenter] = useState<Coordinate>(waypoint);
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
@@ -87,7 +85,7 @@ export function WaypointEditor({
           />
         )}
       </EditorLayout>
-      {isDirty && !isSaved && <UnsavedEditGuard />}
+      {isDirty && !isClosing && <UnsavedEditGuard />}
       {isConfirmingDeletion && (
         <ConfirmDialog
           title={t('waypoint.deleteTitle')}

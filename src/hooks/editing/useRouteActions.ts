@@ -3,14 +3,13 @@ import { MAX_ROUTE_NAME_LENGTH } from '../../constants/limits';
 import { useAdapters } from '../../context/AdaptersContext';
 import { reverseSegments } from '../../geometry/reverseSegments';
 import { getFallbackNames } from '../../i18n/getFallbackNames';
-import { useStackNavigation } from '../../navigation/screenParams';
 import { duplicateRoute } from '../../services/duplicateRoute';
 import { restoreOriginal } from '../../services/restoreOriginal';
 import { showSnackbar } from '../../stores/snackbarStore';
 import type { RouteDetail } from '../../types/route';
 import { truncateText } from '../../utils/truncateText';
 import { useEditRoute } from '../queries/useEditRoute';
-import { useRouteWrite } from '../queries/useRouteWrite';
+import { useSaveNewRoute } from '../queries/useSaveNewRoute';
 
 /** Each action reports its outcome in the snackbar. */
 interface RouteActions {
@@ -25,25 +24,12 @@ interface RouteActions {
 export function useRouteActions(detail: RouteDetail): RouteActions {
   const { t } = useTranslation();
   const adapters = useAdapters();
-  const navigation = useStackNavigation();
   const applyEdit = useEditRoute(detail);
-  const runWrite = useRouteWrite();
+  const saveNewRoute = useSaveNewRoute();
 
   function formatCopyName(): string {
     const maxLength = MAX_ROUTE_NAME_LENGTH - t('editing.duplicate.name', { name: '' }).length;
     return t('editing.duplicate.name', { name: truncateText(detail.route.name, maxLength) });
-  }
-
-  async function saveCopy(): Promise<void> {
-    const { id: routeId } = await duplicateRoute(adapters, detail, formatCopyName());
-    adapters.haptics.playEffect('success');
-    showSnackbar({
-      text: t('editing.duplicate.confirmation'),
-      action: {
-        label: t('editing.duplicate.open'),
-        onPress: () => navigation.navigate('RouteMap', { routeId }),
-      },
-    });
   }
 
   async function restoreRoute(): Promise<void> {
@@ -72,7 +58,11 @@ export function useRouteActions(detail: RouteDetail): RouteActions {
             : 'editing.reverse.confirmation',
         ),
       ),
-    copyRoute: () => runWrite(saveCopy),
+    copyRoute: () =>
+      saveNewRoute(
+        () => duplicateRoute(adapters, detail, formatCopyName()),
+        t('editing.duplicate.confirmation'),
+      ),
     restoreRoute,
   };
 }

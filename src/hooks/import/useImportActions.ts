@@ -6,6 +6,7 @@ import { releaseExternalFile } from '../../services/import/externalFiles';
 import { useImportQueueStore } from '../../stores/importQueueStore';
 import { hideSnackbar, showSnackbar } from '../../stores/snackbarStore';
 import type { Route } from '../../types/route';
+import { useOpenRoute } from '../useOpenRoute';
 import { useImportJob, type JobOptions } from './useImportJob';
 import { useWarningsText } from './useWarningsText';
 
@@ -20,6 +21,7 @@ export interface ImportActions {
 export function useImportActions(): ImportActions {
   const { fileSystem, haptics } = useAdapters();
   const navigation = useNavigation();
+  const openRouteMap = useOpenRoute();
   const runJob = useImportJob();
   const formatWarnings = useWarningsText();
   const { t } = useTranslation();
@@ -41,10 +43,8 @@ export function useImportActions(): ImportActions {
   }
 
   function openRoute(route: Route): void {
-    // A message about the previous route, or its Undo, would seem to apply to this one.
-    hideSnackbar();
     openLibrary();
-    navigation.dispatch(StackActions.push('RouteMap', { routeId: route.id }));
+    openRouteMap(route);
   }
 
   function presentResults(): void {

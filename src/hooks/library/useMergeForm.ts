@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -11,7 +12,9 @@ import { useRouteWrite } from '../queries/useRouteWrite';
 interface MergeForm {
   orderedRoutes: Route[];
   moveRoute: (fromIndex: number, toIndex: number) => void;
-  initialName: string;
+  /** Follows the order until the user types a name. */
+  suggestedName: string;
+  hasTypedName: boolean;
   setName: (name: string) => void;
   nameError: string | undefined;
   submitMerge: () => void;
@@ -21,19 +24,20 @@ export function useMergeForm(routes: Route[], onMerged: (route: Route) => void):
   const adapters = useAdapters();
   const runWrite = useRouteWrite();
   const { t } = useTranslation();
-  const joinedNames = routes.map(route => route.name).join(' + ');
-  const initialName =
-    joinedNames.length <= MAX_ROUTE_NAME_LENGTH ? joinedNames : t('library.merge.defaultName');
-  const [name, setName] = useState(initialName);
+  const [suggestedName, setSuggestedName] = useState(() => suggestName(routes, t));
+  const [typedName, setTypedName] = useState<string | null>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [orderedRoutes, setOrderedRoutes] = useState(routes);
-  const trimmedName = name.trim();
+  const name = (typedName ?? suggestedName).trim();
 
   function moveRoute(fromIndex: number, toIndex: number): void {
     const movedRoute = orderedRoutes[fromIndex];
     const reorderedRoutes = orderedRoutes.filter(route => route !== movedRoute);
     reorderedRoutes.splice(toIndex, 0, movedRoute);
     setOrderedRoutes(reorderedRoutes);
+    if (typedName === null) {
+      setSuggestedName(suggestName(reorderedRoutes, t));
+    }
     adapters.haptics.playEffect('selection');
     AccessibilityInfo.announceForAccessibility(
       t('library.merge.position', { name: movedRoute.name, position: toIndex + 1 }),
@@ -42,18 +46,31 @@ export function useMergeForm(routes: Route[], onMerged: (route: Route) => void):
 
   function submitMerge(): void {
     setHasSubmitted(true);
-    if (trimmedName === '') {
+    if (name === '') {
       return;
     }
     runWrite(async () => {
       const routeIds = orderedRoutes.map(route => route.id);
-      const mergedRoute = await mergeRoutes(adapters, routeIds, trimmedName);
+      const mergedRoute = await mergeRoutes(adapters, routeIds, name);
       adapters.haptics.playEffect('success');
-      showSnackbar({ text: t('library.merge.merged') });
       onMerged(mergedRoute);
+      showSnackbar({ text: t('library.merge.merged') });
     });
   }
 
-  const nameError = hasSubmitted && trimmedName === '' ? t('common.nameRequired') : undefined;
-  return { orderedRoutes, moveRoute, initialName, setName, nameError, submitMerge };
+  const nameError = hasSubmitted && name === '' ? t('common.nameRequired') : undefined;
+  return {
+    orderedRoutes,
+    moveRoute,
+    suggestedName,
+    hasTypedName: typedName !== null,
+    setName: setTypedName,
+    nameError,
+    submitMerge,
+  };
+}
+
+function suggestName(routes: Route[], t: TFunction): string {
+  const joinedNames = routes.map(route => route.name).join(' + ');
+  return joinedNames.length <= MAX_ROUTE_NAME_LENGTH ? joinedNames : t('library.merge.defaultName');
 }

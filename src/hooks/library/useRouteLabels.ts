@@ -15,15 +15,14 @@ interface RouteLabels {
 
 export function useRouteLabels(route: Route): RouteLabels {
   const { t } = useTranslation();
-  const { formatDistance, formatElevation, formatNumber } = useFormatter();
+  const { formatDistance, formatElevation } = useFormatter();
   const importDate = useImportDateText(route.importedAt);
   const { distanceM, gainM, hasElevation } = route.stats;
 
-  const count = route.waypointCount;
   const extent =
     route.pointCount > 0
       ? formatDistance(distanceM)
-      : t('library.waypointCount', { count, number: formatNumber(count) });
+      : t('common.waypointCount', { count: route.waypointCount });
   const gain = formatElevation(hasElevation ? gainM : null);
   const format = route.sourceFormat.toUpperCase();
   const accessibilityLabel = [

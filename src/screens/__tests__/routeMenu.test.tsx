@@ -143,7 +143,7 @@ describe('duplicate', () => {
     const name = 'a'.repeat(100);
     const { adapters } = await renderRoute(buildGpxFixture({ name, tracks: [CLIMB_POINTS] }));
     await chooseMenuItem('Duplicate');
-    await screen.findByText('Copy saved to your library');
+    await screen.findByText('Copy saved to your Library');
 
     const names = (await loadRoutes(adapters)).map(route => route.name);
     expect(names.sort()).toEqual([`${'a'.repeat(93)} (copy)`, name]);

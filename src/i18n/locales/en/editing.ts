@@ -5,6 +5,7 @@ export const editing = {
     export: 'Export',
     split: 'Split',
     moveStart: 'Move start',
+    addWaypoint: 'Add waypoint',
     duplicate: 'Duplicate',
     restore: 'Restore original',
     delete: 'Delete',
@@ -22,8 +23,7 @@ export const editing = {
   },
   duplicate: {
     name: '{{name}} (copy)',
-    confirmation: 'Copy saved to your library',
-    open: 'Open',
+    confirmation: 'Copy saved to your Library',
   },
   restore: {
     title: 'Restore the original?',
@@ -46,7 +46,8 @@ export const editing = {
     newGain: 'New gain',
     minimumLength: 'A route needs at least 2 points',
     excludedNotice_one: 'Trimming also removes the stage that is not in the totals.',
-    excludedNotice_other: 'Trimming also removes the {{count}} stages that are not in the totals.',
+    excludedNotice_other:
+      'Trimming also removes the {{count, number}} stages that are not in the totals.',
     confirmation: 'Route trimmed',
   },
   split: {

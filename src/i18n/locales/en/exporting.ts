@@ -11,10 +11,8 @@ export const exporting = {
   },
   fileName: 'File name',
   adjustedName: 'The file will be named “{{fileName}}”',
-  pointCount_one: '{{number}} point',
-  pointCount_other: '{{number}} points',
-  waypointCount_one: '{{number}} waypoint',
-  waypointCount_other: '{{number}} waypoints',
+  pointCount_one: '{{count, number}} point',
+  pointCount_other: '{{count, number}} points',
   originalUnchanged: 'Your original stays as it is',
   kmlDropsTimes:
     'Some points have no time, so this format leaves out the times of their line. GPX keeps them.',
@@ -23,8 +21,8 @@ export const exporting = {
   shareOriginalHint:
     'Exports leave out sensor data such as heart rate. This sends the whole, unedited file.',
   options: 'Options',
-  activeOptions_one: '{{count}} on',
-  activeOptions_other: '{{count}} on',
+  activeOptions_one: '{{count, number}} on',
+  activeOptions_other: '{{count, number}} on',
   limitPoints: 'Limit points',
   limitPointsHint: 'For devices that cut long routes short',
   limitedPoints: 'Keeps the shape with {{kept}} of {{total}} points',
@@ -43,12 +41,13 @@ export const exporting = {
   saved: 'Saved “{{fileName}}”',
   archive: {
     title: 'Export as ZIP',
-    content_one: '{{number}} route, as a GPX file',
-    content_other: '{{number}} routes, each as a GPX file',
+    content_one: '{{count, number}} route, as a GPX file',
+    content_other: '{{count, number}} routes, each as a GPX file',
     backup: 'Use it as a backup',
     keepTitle: 'Keep it somewhere safe',
     keepText: 'Your routes are not part of your phone’s cloud backup.',
     restoreTitle: 'Restore at any time',
-    restoreText: 'Unzip the file, tap Import and select all the GPX files together.',
+    restoreText:
+      'Unzip the file, tap Import and select all the GPX files together. A very large route comes back in parts that you can merge.',
   },
 };

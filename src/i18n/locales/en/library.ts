@@ -1,6 +1,5 @@
 export const library = {
   import: 'Import',
-  settings: 'Settings',
   search: 'Search routes',
   sortBy: 'Sort by',
   sortKeys: {
@@ -12,10 +11,8 @@ export const library = {
     ascending: 'Ascending. Activate to reverse the order.',
     descending: 'Descending. Activate to reverse the order.',
   },
-  routeCount_one: '{{number}} route',
-  routeCount_other: '{{number}} routes',
-  waypointCount_one: '{{number}} waypoint',
-  waypointCount_other: '{{number}} waypoints',
+  routeCount_one: '{{count, number}} route',
+  routeCount_other: '{{count, number}} routes',
   gain: 'gain {{gain}}',
   today: 'Today',
   yesterday: 'Yesterday',
@@ -32,23 +29,23 @@ export const library = {
   selectAll: 'Select all',
   deselectAll: 'Deselect all',
   endSelection: 'Cancel selection',
-  selectedCount_one: '{{number}} selected',
-  selectedCount_other: '{{number}} selected',
+  selectedCount_one: '{{count, number}} selected',
+  selectedCount_other: '{{count, number}} selected',
   actions: {
     merge: 'Merge',
     export: 'Export ZIP',
     delete: 'Delete',
   },
   deleteTitle_one: 'Delete this route?',
-  deleteTitle_other: 'Delete {{number}} routes?',
+  deleteTitle_other: 'Delete {{count, number}} routes?',
   deleteMessage_one:
     '“{{name}}” and your changes to it will be removed from Crestline. This cannot be undone.',
   deleteMessage_other:
     'These routes and your changes to them will be removed from Crestline. This cannot be undone.',
   deleted_one: 'Route deleted',
-  deleted_other: '{{number}} routes deleted',
+  deleted_other: '{{count, number}} routes deleted',
   merge: {
-    title: 'Merge {{number}} routes',
+    title: 'Merge {{count, number}} routes',
     nameLabel: 'Name of the new route',
     defaultName: 'Merged route',
     order: 'Order',

@@ -22,7 +22,6 @@ export const stages = {
   export: 'Export stage',
   saveAsRoute: 'Save as new route',
   savedAsRoute: 'Stage saved as a new route',
-  open: 'Open',
   delete: 'Delete stage',
   deleteTitle: 'Delete this stage?',
   deleteMessage: '“{{name}}” will be removed from the route. The waypoints stay.',

@@ -4,13 +4,13 @@ export const importing: Translation['importing'] = {
   progressTitle: 'Importando',
   phases: {
     reading: 'Leyendo el archivo…',
-    parsing: 'Buscando tracks y puntos…',
+    parsing: 'Buscando tracks y waypoints…',
     saving: 'Guardando la ruta…',
   },
   filePosition: 'Archivo {{fileNumber}} de {{fileCount}}',
   unnamedFile: 'Archivo compartido',
-  savedBeforeCancel_one: 'Importación cancelada. Ya se había guardado {{count}} ruta.',
-  savedBeforeCancel_other: 'Importación cancelada. Ya se habían guardado {{count}} rutas.',
+  savedBeforeCancel_one: 'Importación cancelada. Ya se había guardado {{count, number}} ruta.',
+  savedBeforeCancel_other: 'Importación cancelada. Ya se habían guardado {{count, number}} rutas.',
   pickerFailed:
     'No se pudo abrir el selector de archivos. Vuelve a intentarlo o comparte el archivo con Crestline.',
   duplicateTitle: 'Ya está en tu biblioteca',
@@ -25,12 +25,12 @@ export const importing: Translation['importing'] = {
   notImported: 'No se importó',
   done: 'Listo',
   warnings: {
-    skippedPointCount_one: 'Se omitió {{number}} punto sin posición válida.',
-    skippedPointCount_other: 'Se omitieron {{number}} puntos sin posición válida.',
-    skippedShapeCount_one: 'Se omitió {{number}} forma que no es una ruta.',
-    skippedShapeCount_other: 'Se omitieron {{number}} formas que no son rutas.',
-    truncatedTextCount_one: 'Se acortó {{number}} nombre o descripción.',
-    truncatedTextCount_other: 'Se acortaron {{number}} nombres o descripciones.',
+    skippedPointCount_one: 'Se omitió {{count, number}} punto sin posición válida.',
+    skippedPointCount_other: 'Se omitieron {{count, number}} puntos sin posición válida.',
+    skippedShapeCount_one: 'Se omitió {{count, number}} forma que no es una ruta.',
+    skippedShapeCount_other: 'Se omitieron {{count, number}} formas que no son rutas.',
+    truncatedTextCount_one: 'Se acortó {{count, number}} nombre o descripción.',
+    truncatedTextCount_other: 'Se acortaron {{count, number}} nombres o descripciones.',
   },
   errorHeadings: {
     unsupportedType: 'Tipo de archivo no compatible',
@@ -56,7 +56,7 @@ export const importing: Translation['importing'] = {
     archiveWithoutKml:
       'El archivo comprimido no contiene ningún KML: descomprímelo e importa las rutas que haya dentro.',
     noGeometry:
-      'No contiene tracks, rutas ni puntos: comprueba que la ruta se incluyó al exportarlo.',
+      'No contiene tracks, rutas ni waypoints: comprueba que la ruta se incluyó al exportarlo.',
     onlyPolygons: 'Solo contiene áreas: dibuja la ruta como una línea y expórtala de nuevo.',
     onlyAddresses:
       'Sus lugares tienen dirección, pero no coordenadas: ábrelo en Google Earth y guárdalo de nuevo desde ahí.',

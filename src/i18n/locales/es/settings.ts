@@ -29,7 +29,7 @@ export const settings: Translation['settings'] = {
     weatherTitle: 'Fuente del pronóstico',
     weatherNote:
       'Las coordenadas de la ruta se envían al servicio de pronóstico Open-Meteo solo cuando la capa Tiempo está activada.',
-    accountTitle: 'Sin cuenta ni analíticas',
+    accountTitle: 'Sin cuenta ni rastreo',
     accountNote:
       'Los servidores de mapas ven tu dirección IP y la zona que miras. Tus archivos se quedan en este teléfono.',
     backupTitle: 'Sin copia en la nube',

@@ -24,7 +24,6 @@ export const stages: Translation['stages'] = {
   export: 'Exportar etapa',
   saveAsRoute: 'Guardar como ruta nueva',
   savedAsRoute: 'Etapa guardada como ruta nueva',
-  open: 'Abrir',
   delete: 'Eliminar etapa',
   deleteTitle: '¿Eliminar esta etapa?',
   deleteMessage: '«{{name}}» se quitará de la ruta. Los puntos de interés se conservan.',

@@ -1,12 +1,12 @@
 import type { Translation } from '../en';
 
 export const waypoint: Translation['waypoint'] = {
-  addTitle: 'Añadir punto',
-  editTitle: 'Editar punto',
+  addTitle: 'Añadir waypoint',
+  editTitle: 'Editar waypoint',
   coordinates: 'Coordenadas',
   elevation: 'Altitud',
   name: 'Nombre',
-  namePlaceholder: 'Nombre del punto',
+  namePlaceholder: 'Nombre del waypoint',
   description: 'Descripción',
   descriptionPlaceholder: 'Opcional',
   symbol: 'Símbolo',
@@ -14,11 +14,11 @@ export const waypoint: Translation['waypoint'] = {
   longitude: 'Longitud',
   latitudeError: 'Escribe un número entre −90 y 90',
   longitudeError: 'Escribe un número entre −180 y 180',
-  dragHint: 'Arrastra el marcador para moverlo',
-  pin: 'Posición del punto',
-  added: 'Punto añadido',
-  saved: 'Punto guardado',
-  deleted: 'Punto eliminado',
-  deleteTitle: '¿Eliminar este punto?',
+  dragHint: 'Arrastra el waypoint para moverlo',
+  pin: 'Posición del waypoint',
+  added: 'Waypoint añadido',
+  saved: 'Waypoint guardado',
+  deleted: 'Waypoint eliminado',
+  deleteTitle: '¿Eliminar este waypoint?',
   deleteMessage: '«{{name}}» se quitará de esta ruta.',
 };

@@ -4,13 +4,13 @@ export const importing: Translation['importing'] = {
   progressTitle: 'Importando',
   phases: {
     reading: 'Lendo o arquivo…',
-    parsing: 'Procurando trilhas e pontos…',
+    parsing: 'Procurando trilhas e waypoints…',
     saving: 'Salvando a rota…',
   },
   filePosition: 'Arquivo {{fileNumber}} de {{fileCount}}',
   unnamedFile: 'Arquivo compartilhado',
-  savedBeforeCancel_one: 'Importação cancelada. {{count}} rota já tinha sido salva.',
-  savedBeforeCancel_other: 'Importação cancelada. {{count}} rotas já tinham sido salvas.',
+  savedBeforeCancel_one: 'Importação cancelada. {{count, number}} rota já tinha sido salva.',
+  savedBeforeCancel_other: 'Importação cancelada. {{count, number}} rotas já tinham sido salvas.',
   pickerFailed:
     'Não foi possível abrir o seletor de arquivos. Tente de novo ou compartilhe o arquivo com o Crestline.',
   duplicateTitle: 'Já está na sua biblioteca',
@@ -24,15 +24,15 @@ export const importing: Translation['importing'] = {
   notImported: 'Não importado',
   done: 'Concluir',
   warnings: {
-    skippedPointCount_one: '{{number}} ponto sem posição válida foi ignorado.',
-    skippedPointCount_other: '{{number}} pontos sem posição válida foram ignorados.',
-    skippedShapeCount_one: '{{number}} forma que não é rota foi ignorada.',
-    skippedShapeCount_other: '{{number}} formas que não são rotas foram ignoradas.',
-    truncatedTextCount_one: '{{number}} nome ou descrição foi encurtado.',
-    truncatedTextCount_other: '{{number}} nomes ou descrições foram encurtados.',
+    skippedPointCount_one: '{{count, number}} ponto sem posição válida foi ignorado.',
+    skippedPointCount_other: '{{count, number}} pontos sem posição válida foram ignorados.',
+    skippedShapeCount_one: '{{count, number}} forma que não é rota foi ignorada.',
+    skippedShapeCount_other: '{{count, number}} formas que não são rotas foram ignoradas.',
+    truncatedTextCount_one: '{{count, number}} nome ou descrição foi encurtado.',
+    truncatedTextCount_other: '{{count, number}} nomes ou descrições foram encurtados.',
   },
   errorHeadings: {
-    unsupportedType: 'Tipo de arquivo não compatível',
+    unsupportedType: 'Tipo de arquivo incompatível',
     unreadable: 'Não foi possível ler o arquivo',
     noRouteData: 'Nenhum dado de rota encontrado',
     tooLarge: 'O arquivo é grande demais',
@@ -55,7 +55,7 @@ export const importing: Translation['importing'] = {
     archiveWithoutKml:
       'O arquivo compactado não contém nenhum KML: descompacte-o e importe as rotas que houver nele.',
     noGeometry:
-      'Ele não contém trilhas, rotas nem pontos: confira se a rota foi incluída na exportação.',
+      'Ele não contém trilhas, rotas nem waypoints: confira se a rota foi incluída na exportação.',
     onlyPolygons: 'Ele contém apenas áreas: desenhe a rota como uma linha e exporte-a de novo.',
     onlyAddresses:
       'Os lugares têm endereço, mas não coordenadas: abra-o no Google Earth e salve-o de novo por lá.',

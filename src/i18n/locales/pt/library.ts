@@ -2,7 +2,6 @@ import type { Translation } from '../en';
 
 export const library: Translation['library'] = {
   import: 'Importar',
-  settings: 'Configurações',
   search: 'Buscar rotas',
   sortBy: 'Ordenar por',
   sortKeys: {
@@ -14,10 +13,8 @@ export const library: Translation['library'] = {
     ascending: 'Crescente. Ative para inverter a ordem.',
     descending: 'Decrescente. Ative para inverter a ordem.',
   },
-  routeCount_one: '{{number}} rota',
-  routeCount_other: '{{number}} rotas',
-  waypointCount_one: '{{number}} waypoint',
-  waypointCount_other: '{{number}} waypoints',
+  routeCount_one: '{{count, number}} rota',
+  routeCount_other: '{{count, number}} rotas',
   gain: 'subida {{gain}}',
   today: 'Hoje',
   yesterday: 'Ontem',
@@ -35,23 +32,23 @@ export const library: Translation['library'] = {
   selectAll: 'Todas',
   deselectAll: 'Nenhuma',
   endSelection: 'Cancelar seleção',
-  selectedCount_one: '{{number}} selecionada',
-  selectedCount_other: '{{number}} selecionadas',
+  selectedCount_one: '{{count, number}} selecionada',
+  selectedCount_other: '{{count, number}} selecionadas',
   actions: {
     merge: 'Unir',
     export: 'Exportar ZIP',
     delete: 'Excluir',
   },
   deleteTitle_one: 'Excluir esta rota?',
-  deleteTitle_other: 'Excluir {{number}} rotas?',
+  deleteTitle_other: 'Excluir {{count, number}} rotas?',
   deleteMessage_one:
-    '“{{name}}” e suas alterações serão removidas do Crestline. Não é possível desfazer.',
+    'A rota “{{name}}” e suas alterações serão removidas do Crestline. Não é possível desfazer.',
   deleteMessage_other:
     'Estas rotas e suas alterações serão removidas do Crestline. Não é possível desfazer.',
   deleted_one: 'Rota excluída',
-  deleted_other: '{{number}} rotas excluídas',
+  deleted_other: '{{count, number}} rotas excluídas',
   merge: {
-    title: 'Unir {{number}} rotas',
+    title: 'Unir {{count, number}} rotas',
     nameLabel: 'Nome da nova rota',
     defaultName: 'Rota unida',
     order: 'Ordem',

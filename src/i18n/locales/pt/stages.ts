@@ -24,7 +24,6 @@ export const stages: Translation['stages'] = {
   export: 'Exportar etapa',
   saveAsRoute: 'Salvar como nova rota',
   savedAsRoute: 'Etapa salva como nova rota',
-  open: 'Abrir',
   delete: 'Excluir etapa',
   deleteTitle: 'Excluir esta etapa?',
   deleteMessage: '“{{name}}” será removida da rota. Os pontos de interesse são mantidos.',

@@ -1,12 +1,12 @@
 import type { Translation } from '../en';
 
 export const waypoint: Translation['waypoint'] = {
-  addTitle: 'Adicionar ponto',
-  editTitle: 'Editar ponto',
+  addTitle: 'Adicionar waypoint',
+  editTitle: 'Editar waypoint',
   coordinates: 'Coordenadas',
   elevation: 'Altitude',
   name: 'Nome',
-  namePlaceholder: 'Nome do ponto',
+  namePlaceholder: 'Nome do waypoint',
   description: 'Descrição',
   descriptionPlaceholder: 'Opcional',
   symbol: 'Símbolo',
@@ -14,11 +14,11 @@ export const waypoint: Translation['waypoint'] = {
   longitude: 'Longitude',
   latitudeError: 'Digite um número de −90 a 90',
   longitudeError: 'Digite um número de −180 a 180',
-  dragHint: 'Arraste o marcador para movê-lo',
-  pin: 'Posição do ponto',
-  added: 'Ponto adicionado',
-  saved: 'Ponto salvo',
-  deleted: 'Ponto excluído',
-  deleteTitle: 'Excluir este ponto?',
+  dragHint: 'Arraste o waypoint para movê-lo',
+  pin: 'Posição do waypoint',
+  added: 'Waypoint adicionado',
+  saved: 'Waypoint salvo',
+  deleted: 'Waypoint excluído',
+  deleteTitle: 'Excluir este waypoint?',
   deleteMessage: '“{{name}}” será removido desta rota.',
 };

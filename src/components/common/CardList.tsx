@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, type FlatListProps, type ListRenderItem } from 'react-native';
-import { Card } from '../common/Card';
+import { Card } from './Card';
 
 interface CardListProps<Item> extends Pick<
   FlatListProps<Item>,
