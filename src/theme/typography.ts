@@ -26,3 +26,5 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** The layouts hold up to this multiple of the default text size. */
 export const MAX_FONT_SCALE = 2;
+/** Headings stop growing at the size that body text can reach, as in the system's own apps. */
+export const MAX_FONT_SIZE = 32;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { AppMark } from './AppMark';
+import { AppBarText } from './AppBarText';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
 
 interface AppBarProps {
   /** Text or a control. The default is the app's mark and name. */
@@ -37,13 +37,7 @@ export function AppBar({ title = <AppTitle />, onBack, actions }: AppBarProps): 
           />
         )}
         <View style={styles.title}>
-          {typeof title === 'string' ? (
-            <Text role="heading" variant="headline" color="onAppBar" numberOfLines={1}>
-              {title}
-            </Text>
-          ) : (
-            title
-          )}
+          {typeof title === 'string' ? <AppBarText role="heading">{title}</AppBarText> : title}
         </View>
         {actions}
       </View>
@@ -57,9 +51,9 @@ function AppTitle(): ReactElement {
   return (
     <View style={styles.appTitle}>
       <AppMark size={28} />
-      <Text role="heading" variant="title" color="onAppBar">
+      <AppBarText role="heading" variant="title">
         {t('common.appName')}
-      </Text>
+      </AppBarText>
     </View>
   );
 }

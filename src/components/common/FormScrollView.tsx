@@ -1,8 +1,15 @@
 import { useRef, useState, type ReactElement, type RefObject } from 'react';
-import { Keyboard, ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
+import {
+  ScrollView,
+  TextInput,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+  type View,
+} from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
+import { clamp } from '../../utils/math';
 
-/** Room above a focused input for its label. */
+/** Room above a focused input for its label, when both fit. */
 const LABEL_MARGIN = 32;
 
 interface FormScrollViewProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'children'> {
@@ -22,9 +29,12 @@ export function FormScrollView({ scrollViewRef, ...props }: FormScrollViewProps)
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
 
-  function scrollToFocusedInput(): void {
-    TextInput.State.currentlyFocusedInput()?.measureLayout(contentRef.current, (_, y) =>
-      ref.current?.scrollTo({ y: y - LABEL_MARGIN }),
+  // On iOS this layout comes before keyboardDidShow, while Keyboard.isVisible() is still false.
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setViewportHeight(layout.height);
+    const input = TextInput.State.currentlyFocusedInput();
+    input?.measureLayout(contentRef.current, (_x, y, _width, inputHeight) =>
+      ref.current?.scrollTo({ y: y - clamp(layout.height - inputHeight, 0, LABEL_MARGIN) }),
     );
   }
 
@@ -36,12 +46,7 @@ export function FormScrollView({ scrollViewRef, ...props }: FormScrollViewProps)
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       onContentSizeChange={(_, height) => setContentHeight(height)}
-      onLayout={({ nativeEvent }) => {
-        setViewportHeight(nativeEvent.layout.height);
-        if (Keyboard.isVisible()) {
-          scrollToFocusedInput();
-        }
-      }}
+      onLayout={handleLayout}
       style={[styles.viewport, contentHeight > viewportHeight && styles.overflowing]}
     />
   );

@@ -10,8 +10,8 @@ import { MOTION_DURATION_MS } from '../../theme/metrics';
 export interface ModalLayerProps {
   /** Called for a press on the scrim, Android's back button and VoiceOver's escape gesture. */
   onDismiss: () => void;
-  /** Makes a press on the scrim hide the keyboard in place of calling onDismiss. */
-  hasTypedText?: boolean;
+  /** True with typed text or a running task. A press on the scrim then only hides the keyboard. */
+  hasPendingWork?: boolean;
   children: ReactNode;
 }
 
@@ -22,7 +22,7 @@ export interface ModalLayerProps {
  * one closes. The children therefore have no navigation context, and they receive props one render
  * late: give a text input `defaultValue`, or keep its state inside the children.
  */
-export function ModalLayer({ onDismiss, hasTypedText, children }: ModalLayerProps): ReactElement {
+export function ModalLayer({ onDismiss, hasPendingWork, children }: ModalLayerProps): ReactElement {
   const styles = useStyles();
   const modalId = useId();
   const isTopmost = useModalStore(state => state.modalIds.at(-1) === modalId);
@@ -45,7 +45,7 @@ export function ModalLayer({ onDismiss, hasTypedText, children }: ModalLayerProp
         <Pressable
           aria-hidden
           focusable={false}
-          onPress={() => (hasTypedText ? Keyboard.dismiss() : onDismiss())}
+          onPress={() => (hasPendingWork ? Keyboard.dismiss() : onDismiss())}
           style={styles.scrim}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>

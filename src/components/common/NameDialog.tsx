@@ -36,7 +36,7 @@ export function NameDialog({
   }
 
   return (
-    <Dialog title={title} hasTypedText={name !== initialName} onDismiss={onCancel}>
+    <Dialog title={title} hasPendingWork={name !== initialName} onDismiss={onCancel}>
       <TextField
         label={label}
         defaultValue={initialName}

@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 /** The touch targets extend this far above and below the visible track. */
 const TRACK_INSET = 4;
 const THUMB_INSET = 2;
+/** The options fit side by side on the narrowest phone up to this text size. */
+const MAX_OPTION_FONT_SCALE = 1.7;
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessibility label of the group. */
@@ -43,7 +45,7 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.option, isSelected && styles.thumb]}>
               <Text
                 numberOfLines={1}
-                adjustsFontSizeToFit
+                maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}
                 variant="footnoteStrong"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
               >

@@ -19,7 +19,7 @@ const DISMISS_OFFSET = 80;
 /** In a shorter window a title of four lines would leave little room for the content. */
 const MIN_HEIGHT_FOR_LONG_TITLE = 400;
 
-interface SheetProps extends Pick<ModalLayerProps, 'hasTypedText'> {
+interface SheetProps extends Pick<ModalLayerProps, 'hasPendingWork'> {
   title: string;
   /** Shown before the title. */
   leading?: ReactNode;
@@ -36,7 +36,7 @@ interface SheetProps extends Pick<ModalLayerProps, 'hasTypedText'> {
 export function Sheet(props: SheetProps): ReactElement {
   useAnnouncement(props.title);
   return (
-    <ModalLayer hasTypedText={props.hasTypedText} onDismiss={props.onClose}>
+    <ModalLayer hasPendingWork={props.hasPendingWork} onDismiss={props.onClose}>
       <SheetPanel {...props} />
     </ModalLayer>
   );

@@ -1,7 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorToken } from '../../theme/palettes';
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../theme/typography';
+import {
+  MAX_FONT_SCALE,
+  MAX_FONT_SIZE,
+  TEXT_VARIANTS,
+  type TextVariant,
+} from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -19,10 +24,11 @@ export function Text({
   ...props
 }: TextProps): ReactElement {
   const { colors } = useTheme();
+  const variantStyle = TEXT_VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[TEXT_VARIANTS[variant], { color: colors[color] }, isTabular && styles.tabular, style]}
+      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_FONT_SIZE / variantStyle.fontSize)}
+      style={[variantStyle, { color: colors[color] }, isTabular && styles.tabular, style]}
       {...props}
     />
   );

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { AppBarText } from '../common/AppBarText';
 import { Icon } from '../common/Icon';
-import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 interface RouteNameButtonProps {
@@ -20,15 +20,9 @@ export function RouteNameButton({ name, onPress }: RouteNameButtonProps): ReactE
       onPress={onPress}
       style={styles.button}
     >
-      <Text
-        role="heading"
-        variant="headline"
-        color="onAppBar"
-        numberOfLines={1}
-        style={styles.name}
-      >
+      <AppBarText role="heading" style={styles.name}>
         {name}
-      </Text>
+      </AppBarText>
       <Icon name="mdi:pencil-outline" size={17} color="onAppBarVariant" />
     </Touchable>
   );

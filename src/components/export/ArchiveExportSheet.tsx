@@ -33,6 +33,7 @@ export function ArchiveExportSheet({ routes, onClose }: ArchiveExportSheetProps)
     <Sheet
       title={t('exporting.archive.title')}
       onClose={onClose}
+      hasPendingWork={fileExport.progress !== null}
       footer={<ExportActions fileExport={fileExport} onExport={handleExport} />}
     >
       <Card>

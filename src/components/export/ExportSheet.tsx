@@ -74,7 +74,7 @@ export function ExportSheet({
     <Sheet
       title={segments ? t('exporting.stageTitle') : t('exporting.export')}
       onClose={onClose}
-      hasTypedText={fileName !== name}
+      hasPendingWork={isWriting || fileName !== name}
       scrollViewRef={scrollViewRef}
       footer={hasActions && <ExportActions fileExport={fileExport} onExport={handleExport} />}
     >

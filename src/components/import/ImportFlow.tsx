@@ -25,6 +25,7 @@ export function ImportFlow(): ReactElement | null {
     return (
       <Sheet
         title={t('importing.progressTitle')}
+        hasPendingWork
         onClose={closeSheet}
         footer={<Button label={t('common.cancel')} variant="secondary" onPress={closeSheet} />}
       >

@@ -36,7 +36,7 @@ export function MergeSheet({ routes, onClose, onMerged }: MergeSheetProps): Reac
           onPress={form.submitMerge}
         />
       }
-      hasTypedText={form.hasTypedName}
+      hasPendingWork={form.hasTypedName}
       hasVirtualizedList
     >
       <CardList

@@ -6,8 +6,8 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import type { Route } from '../../types/route';
 import { AppBar } from '../common/AppBar';
+import { AppBarText } from '../common/AppBarText';
 import { IconButton } from '../common/IconButton';
-import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 interface SelectionAppBarProps {
@@ -34,15 +34,9 @@ export function SelectionAppBar({ selection, visibleRoutes }: SelectionAppBarPro
             label={t('library.endSelection')}
             onPress={selection.endSelection}
           />
-          <Text
-            role="heading"
-            variant="headline"
-            color="onAppBar"
-            numberOfLines={1}
-            style={styles.count}
-          >
+          <AppBarText role="heading" style={styles.count}>
             {title}
-          </Text>
+          </AppBarText>
         </View>
       }
       actions={
@@ -52,9 +46,9 @@ export function SelectionAppBar({ selection, visibleRoutes }: SelectionAppBarPro
           }
           style={styles.action}
         >
-          <Text variant="bodyStrong" color="onAppBar">
+          <AppBarText variant="bodyStrong">
             {t(isAllSelected ? 'library.deselectAll' : 'library.selectAll')}
-          </Text>
+          </AppBarText>
         </Touchable>
       }
     />

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { EdgePadding } from '../../map/MapViewProps';
 import type { Coordinate } from '../../types/geometry';
 import type { RouteDetail, Waypoint } from '../../types/route';
@@ -42,6 +43,7 @@ export function WaypointEditorMap({
         insets={{ ...insets, top: TOP_INSET }}
         showsArrows={false}
         focus={{ minLat: center.lat, maxLat: center.lat, minLon: center.lon, maxLon: center.lon }}
+        onPress={coordinate => (Keyboard.isVisible() ? Keyboard.dismiss() : onMove(coordinate))}
         markers={[
           {
             id: 'edited-waypoint',

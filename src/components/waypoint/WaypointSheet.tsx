@@ -32,7 +32,13 @@ export function WaypointSheet({ waypoint, onEdit, onClose }: WaypointSheetProps)
         </View>
       }
       onClose={onClose}
-      footer={<Button icon="pencil" label={t('common.edit')} onPress={() => onEdit(waypoint)} />}
+      footer={
+        <Button
+          icon="mdi:pencil-outline"
+          label={t('common.edit')}
+          onPress={() => onEdit(waypoint)}
+        />
+      }
     >
       {waypoint.description !== '' && <Text selectable>{waypoint.description}</Text>}
       <View style={styles.figures}>

@@ -19,7 +19,7 @@ async function launchAndFindRow() {
 it('recovers through Retry when the database cannot open', async () => {
   jest.spyOn(adapters.database, 'open').mockRejectedValueOnce(new Error('Cannot open'));
   await renderApp(adapters);
-  await screen.findByText('Your library could not be opened');
+  await screen.findByText('Your Library could not be opened');
   await pressControl('Retry');
   expect(await screen.findByText('Zirbenweg')).toBeOnTheScreen();
 });

@@ -22,7 +22,7 @@ export const common = {
   waypointCount_other: '{{count, number}} waypoints',
   undone: 'Change undone',
   writeFailed: 'Could not save. Nothing was changed. Free up some storage and try again.',
-  storageErrorTitle: 'Your library could not be opened',
+  storageErrorTitle: 'Your Library could not be opened',
   storageErrorMessage:
     'Nothing was deleted. Check that the phone has free storage and that Crestline is up to date.',
   renderErrorTitle: 'Something went wrong',

@@ -12,7 +12,7 @@ export const waypoint = {
   longitude: 'Longitude',
   latitudeError: 'Enter a number from −90 to 90',
   longitudeError: 'Enter a number from −180 to 180',
-  dragHint: 'Drag the pin to move it',
+  dragHint: 'Drag the pin or tap the map',
   pin: 'Waypoint position',
   added: 'Waypoint added',
   saved: 'Waypoint saved',

@@ -14,7 +14,7 @@ export const waypoint: Translation['waypoint'] = {
   longitude: 'Longitud',
   latitudeError: 'Escribe un número entre −90 y 90',
   longitudeError: 'Escribe un número entre −180 y 180',
-  dragHint: 'Arrastra el waypoint para moverlo',
+  dragHint: 'Arrástralo o toca el mapa',
   pin: 'Posición del waypoint',
   added: 'Waypoint añadido',
   saved: 'Waypoint guardado',

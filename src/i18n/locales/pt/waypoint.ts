@@ -14,7 +14,7 @@ export const waypoint: Translation['waypoint'] = {
   longitude: 'Longitude',
   latitudeError: 'Digite um número de −90 a 90',
   longitudeError: 'Digite um número de −180 a 180',
-  dragHint: 'Arraste o waypoint para movê-lo',
+  dragHint: 'Arraste ou toque no mapa',
   pin: 'Posição do waypoint',
   added: 'Waypoint adicionado',
   saved: 'Waypoint salvo',
