@@ -10,6 +10,8 @@ import { restoreOriginal } from '../src/services/restoreOriginal';
 import { initializeStorage } from '../src/services/storage/initializeStorage';
 import { buildGpxFixture } from './fixtures/buildGpxFixture';
 import { buildNorthboundPoints, buildWaypoint, offsetCoordinate } from './fixtures/buildSegments';
+import { insertWeatherSample } from './fixtures/insertWeatherSample';
+import { FALLBACK_NAMES } from './fixtures/parseFixture';
 
 const FILE_METHODS: (keyof FileSystem)[] = [
   'makeDirectory',
@@ -24,13 +26,13 @@ const FILE_METHODS: (keyof FileSystem)[] = [
 ];
 /** Removing a temporary file is the only step whose failure an operation may ignore. */
 const CLEANUP_STEP = 'remove';
-const fallbackNames = { route: 'Untitled route', formatWaypointName: String };
 
 type Fixture = Awaited<ReturnType<typeof createFixture>>;
 type Operation = (fixture: Fixture) => Promise<unknown>;
 
 const OPERATIONS: Record<string, Operation> = {
-  import: ({ storage, externalFile }) => importRoute(storage, externalFile, { fallbackNames }),
+  import: ({ storage, externalFile }) =>
+    importRoute(storage, externalFile, { fallbackNames: FALLBACK_NAMES }),
   rename: ({ storage, detail }) => editRoute(storage, detail, { name: 'Renamed' }),
   trim: ({ storage, detail }) =>
     editRoute(storage, detail, {
@@ -42,7 +44,7 @@ const OPERATIONS: Record<string, Operation> = {
     editRoute(
       storage,
       detail,
-      await restoreOriginal(storage.fileSystem, detail.route, fallbackNames),
+      await restoreOriginal(storage.fileSystem, detail.route, FALLBACK_NAMES),
     ),
   duplicate: ({ storage, detail }) => duplicateRoute(storage, detail, 'Copy'),
   delete: ({ storage, detail }) => deleteRoutes(storage, [detail.route]),
@@ -66,11 +68,7 @@ async function createFixture() {
   const storage = await createMemoryStorage();
   const detail = await importContent(storage, 'first.gpx', buildRouteFile('First'));
   const otherDetail = await importContent(storage, 'second.gpx', buildRouteFile('Second'));
-  await storage.database.execute(
-    `INSERT INTO weatherSamples (routeId, orderIndex, pointIndex, lat, lon, fetchedAt, expiresAt, forecastHours)
-     VALUES (?, 0, 0, 47, 11, '2026-06-01T10:00:00Z', '2026-06-01T10:30:00Z', '[]')`,
-    [detail.route.id],
-  );
+  await insertWeatherSample(storage, detail.route.id);
   const externalFile = storage.fileSystem.addExternalFile('third.gpx', buildRouteFile('Third'));
   return { storage, detail, otherDetail, externalFile };
 }

@@ -55,8 +55,8 @@ export async function limitPoints(
   }
 
   for (const [segmentIndex, indexes] of keptIndexes.entries()) {
-    for (let position = 1; position < indexes.length; position++) {
-      await addGap(segmentIndex, indexes[position - 1], indexes[position]);
+    for (let listIndex = 1; listIndex < indexes.length; listIndex++) {
+      await addGap(segmentIndex, indexes[listIndex - 1], indexes[listIndex]);
     }
   }
   let keptCount = keptIndexes.flat().length;

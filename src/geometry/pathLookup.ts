@@ -67,7 +67,8 @@ export function interpolateElevation(
 
 /** A short straight line also has ends that are close, so a loop must be longer than its gap. */
 export function isLoop(path: RoutePath): boolean {
-  if (path.pointCount < 3) {
+  const hasPointBetweenEnds = path.cumDist[findPointIndex(path, 0) + 1] < path.distanceM;
+  if (!hasPointBetweenEnds) {
     return false;
   }
   const gapM = computeDistanceM(getCoordinate(path, 0), getLastCoordinate(path));

@@ -18,7 +18,7 @@ const REPLACED_CHARACTER = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`,
 const COMBINING_ACCENT = /[\u0300-\u036f]/g;
 
 /** Returns text in lower case and without accents: "Hinterriß Hütte" becomes "hinterriss hutte". */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()

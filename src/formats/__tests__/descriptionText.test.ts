@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { PROPERTY_PARAMETERS } from '../../../test/fixtures/routeFileArbitraries';
+import { PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
 import { decodeDescription, encodeDescription } from '../descriptionText';
 
 describe('decodeDescription', () => {

@@ -1,11 +1,8 @@
 import fc from 'fast-check';
 import JSZip from 'jszip';
 import { FALLBACK_NAMES, parseFixture } from '../../../test/fixtures/parseFixture';
-import {
-  damagedDocument,
-  PROPERTY_PARAMETERS,
-  wellFormedDocument,
-} from '../../../test/fixtures/routeFileArbitraries';
+import { PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
+import { damagedDocument, wellFormedDocument } from '../../../test/fixtures/routeFileArbitraries';
 import type { ParsedRoute } from '../../types/parsedRoute';
 import { buildParsedRoute } from '../buildParsedRoute';
 import { parseGpx } from '../gpx/parseGpx';

@@ -1,8 +1,9 @@
 import { buildPath, buildSegment, offsetCoordinate } from '../../../test/fixtures/buildSegments';
+import { buildMeridianSegment } from '../../../test/fixtures/editedSegments';
 import { findPasses } from '../findPasses';
 
 function buildMeridianPath(northOffsetsM: number[]) {
-  return buildPath(buildSegment(northOffsetsM.map(northM => offsetCoordinate(northM))));
+  return buildPath(buildMeridianSegment(northOffsetsM));
 }
 
 it('finds the closest approach between two distant points', async () => {

@@ -1,12 +1,9 @@
-import { buildSegment, offsetCoordinate } from '../../../test/fixtures/buildSegments';
+import { buildMeridianSegment } from '../../../test/fixtures/editedSegments';
 import type { SegmentKind } from '../../types/route';
 import { isRepeatOfTracks } from '../isRepeatOfTracks';
 
 function buildLine(kind: SegmentKind, ...northOffsetsM: number[]) {
-  return buildSegment(
-    northOffsetsM.map(northM => offsetCoordinate(northM)),
-    { kind },
-  );
+  return buildMeridianSegment(northOffsetsM, { kind });
 }
 
 describe('isRepeatOfTracks', () => {

@@ -5,6 +5,7 @@ import {
   buildSegment,
   offsetCoordinate,
 } from '../../../test/fixtures/buildSegments';
+import { PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
 import type { SegmentDraft } from '../../types/route';
 import { countLimitedPoints, limitPoints } from '../limitPoints';
 import { countPoints } from '../points';
@@ -32,7 +33,7 @@ it('keeps both ends of every segment', () =>
       const limited = await limitPoints(segments, limit);
       expect(listEndLatitudes(limited)).toEqual(listEndLatitudes(segments));
     }),
-    { seed: 1 },
+    PROPERTY_PARAMETERS,
   ));
 
 it('keeps as many points as countLimitedPoints predicts', () =>
@@ -41,7 +42,7 @@ it('keeps as many points as countLimitedPoints predicts', () =>
       const limited = await limitPoints(segments, limit);
       expect(countPoints(limited)).toBe(countLimitedPoints(segments, limit));
     }),
-    { seed: 2 },
+    PROPERTY_PARAMETERS,
   ));
 
 it('keeps the points in order, each once', async () => {
@@ -61,7 +62,7 @@ it('keeps the summit of a straight line', async () => {
   expect([...points.ele]).toEqual([500, 530, 500]);
 });
 
-it('spends the limit on the segment that bends', async () => {
+it('keeps the most points of the segment that bends', async () => {
   const straight = buildSegment(buildNorthboundPoints(Array(100).fill(undefined)));
   const limited = await limitPoints([straight, buildWindingSegment(100)], 20);
   expect(limited.map(({ points }) => points.lat.length)).toEqual([2, 18]);

@@ -4,9 +4,9 @@ import {
   listNorthOffsetsM,
   listPoints,
   measureRoute,
-  PROPERTY_OPTIONS,
   segmentsArbitrary,
 } from '../../../test/fixtures/editedSegments';
+import { PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
 import type { SegmentDraft } from '../../types/route';
 import { moveLoopStart } from '../moveLoopStart';
 
@@ -26,7 +26,7 @@ it('keeps every point of any segments, without its timestamp', async () => {
       new Set(expectedKeys),
     );
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 it('rotates a closed loop into one segment with the same edges', async () => {
@@ -41,7 +41,7 @@ it('rotates a closed loop into one segment with the same edges', async () => {
       [...ring.slice(pointIndex), ...ring.slice(0, pointIndex + 1)],
     ]);
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 it('closes the gap between the old end and the old start', async () => {

@@ -2,9 +2,9 @@ import fc from 'fast-check';
 import {
   buildMeridianSegment,
   listPoints,
-  PROPERTY_OPTIONS,
   segmentsArbitrary,
 } from '../../../test/fixtures/editedSegments';
+import { PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
 import { computeRouteStats } from '../computeRouteStats';
 import { measureSegments } from '../measureSegments';
 import { reverseSegments } from '../reverseSegments';
@@ -18,7 +18,7 @@ it('swaps gain and loss', async () => {
       lossM: expect.closeTo(stats.gainM, 6),
     });
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 it('lists every point in the opposite order, without its timestamp', async () => {
@@ -28,7 +28,7 @@ it('lists every point in the opposite order, without its timestamp', async () =>
       .map(point => ({ ...point, time: NaN }));
     expect(listPoints(await reverseSegments(segments))).toEqual(expectedPoints);
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 it('keeps the attributes of each group and numbers the groups in their new order', async () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { buildNorthboundPoints, buildSegment } from '../../../test/fixtures/buildSegments';
+import { PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
 import type { SegmentDraft } from '../../types/route';
 import { deleteGroup, renameGroup, setGroupIncluded } from '../segmentGroupEdits';
 
@@ -78,7 +79,7 @@ describe('deleteGroup', () => {
           expect(listInclusions(remainingSegments)).toContain(true);
         },
       ),
-      { seed: 1 },
+      PROPERTY_PARAMETERS,
     );
   });
 });

@@ -4,9 +4,9 @@ import {
   listNorthOffsetsM,
   listPoints,
   measureRoute,
-  PROPERTY_OPTIONS,
   segmentsArbitrary,
 } from '../../../test/fixtures/editedSegments';
+import { PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
 import type { SegmentDraft } from '../../types/route';
 import { splitSegments } from '../splitSegments';
 
@@ -34,7 +34,7 @@ it('keeps every point, and repeats only the split point', async () => {
     );
     expect(listPoints(splitSegments(segments, path, pointIndex))).toEqual(expectedPoints);
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 it('starts a new group at the split point', async () => {

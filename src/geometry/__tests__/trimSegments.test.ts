@@ -4,9 +4,9 @@ import {
   listNorthOffsetsM,
   listPoints,
   measureRoute,
-  PROPERTY_OPTIONS,
   segmentsArbitrary,
 } from '../../../test/fixtures/editedSegments';
+import { PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
 import { computeRouteStats } from '../computeRouteStats';
 import { measureSegments } from '../measureSegments';
 import { trimSegments } from '../trimSegments';
@@ -30,7 +30,7 @@ it('keeps exactly the selected points', async () => {
       points.slice(range.startIndex, range.endIndex + 1),
     );
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 it('has the same distance and gain before and after it is measured for saving', async () => {
@@ -42,7 +42,7 @@ it('has the same distance and gain before and after it is measured for saving', 
       gainM: (await computeRouteStats(trimmedSegments)).gainM,
     });
   });
-  await fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 it('keeps the gap between two segments', async () => {

@@ -17,7 +17,7 @@ describe('computeDaylight', () => {
     expect(Math.abs(sunsetMs! - LONDON_SOLSTICE_SUNSET_MS)).toBeLessThan(TOLERANCE_MS);
   });
 
-  it('returns the sunset of the evening before a finish in the small hours', () => {
+  it('returns the sunset of the evening before a finish after midnight', () => {
     const { sunsetMs } = computeForTrip(LONDON, '06-21T15:00', '06-22T02:00');
     expect(Math.abs(sunsetMs! - LONDON_SOLSTICE_SUNSET_MS)).toBeLessThan(TOLERANCE_MS);
   });

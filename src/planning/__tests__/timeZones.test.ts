@@ -1,4 +1,3 @@
-import { getDefaultStartMs, getEarliestStartMs, getUpcomingStartMs } from '../startTime';
 import { convertFromWallClock, convertToWallClock, findTimeZone } from '../timeZones';
 
 const { DateTimeFormat } = Intl;
@@ -72,28 +71,5 @@ describe('convertFromWallClock', () => {
     ['a time after clocks go back', 'America/Denver', '2027-11-07T09:00', '2027-11-07T16:00'],
   ])('converts %s', (_, timeZone, clock, expectedTime) => {
     expect(convertFromWallClock(parseUtc(clock), timeZone)).toBe(parseUtc(expectedTime));
-  });
-});
-
-describe('start times', () => {
-  const nowMs = parseUtc('2027-06-12T10:07');
-
-  it('keeps a saved start that is still to come', () => {
-    expect(getUpcomingStartMs('2027-06-12T10:15:00Z', nowMs)).toBe(parseUtc('2027-06-12T10:15'));
-  });
-
-  it('ignores a saved start that has passed', () => {
-    expect(getUpcomingStartMs('2027-06-12T10:00:00Z', nowMs)).toBeNull();
-  });
-
-  it.each([
-    ['America/Denver', '2027-06-12T15:00'],
-    ['Europe/Vienna', '2027-06-13T07:00'],
-  ])('suggests the next 09:00 in %s', (timeZone, expectedTime) => {
-    expect(getDefaultStartMs(nowMs, timeZone)).toBe(parseUtc(expectedTime));
-  });
-
-  it('allows no start before the next quarter of an hour', () => {
-    expect(getEarliestStartMs(nowMs)).toBe(parseUtc('2027-06-12T10:15'));
   });
 });

@@ -1,5 +1,6 @@
 import { createMemoryStorage, type MemoryStorage } from '../../../dev/standIns/createMemoryStorage';
 import { importContent } from '../../../dev/standIns/importContent';
+import { insertWeatherSample } from '../../../test/fixtures/insertWeatherSample';
 import { readSample } from '../../../test/fixtures/readSample';
 import type { Route } from '../../types/route';
 import { deleteRoutes } from '../deleteRoutes';
@@ -16,10 +17,7 @@ function importSample() {
 beforeEach(async () => {
   storage = await createMemoryStorage();
   ({ route } = await importSample());
-  await storage.database.execute(
-    "INSERT INTO weatherSamples VALUES (?, 0, 0, 47, 11, '', '', '[]')",
-    [route.id],
-  );
+  await insertWeatherSample(storage, route.id);
 });
 
 it.each(['routes', 'segments', 'points', 'waypoints', 'weatherSamples'])(

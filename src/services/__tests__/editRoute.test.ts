@@ -6,6 +6,7 @@ import {
   buildSegment,
   offsetCoordinate,
 } from '../../../test/fixtures/buildSegments';
+import { insertWeatherSample } from '../../../test/fixtures/insertWeatherSample';
 import { slicePoints } from '../../geometry/points';
 import type { RouteDetail } from '../../types/route';
 import { editRoute, invertChanges } from '../editRoute';
@@ -21,10 +22,7 @@ beforeEach(async () => {
   storage = await createMemoryStorage();
   const tracks = [buildNorthboundPoints([100, 130, 160], 1000)];
   detail = await importContent(storage, 'route.gpx', buildGpxFixture({ tracks, waypoints }));
-  await storage.database.execute(
-    "INSERT INTO weatherSamples VALUES (?, 0, 0, 47, 11, '', '', '[]')",
-    [detail.route.id],
-  );
+  await insertWeatherSample(storage, detail.route.id);
 });
 
 async function loadStoredDetail() {
@@ -43,6 +41,15 @@ it('returns the version that it stored', async () => {
 it('increments editVersion', async () => {
   await editRoute(storage, detail, { name: 'Renamed' });
   expect((await loadStoredDetail()).route.editVersion).toBe(1);
+});
+
+it('sets updatedAt to the time of the edit', async () => {
+  const route = { ...detail.route, updatedAt: '2020-01-01T00:00:00.000Z' };
+  const startMs = Date.now();
+
+  await editRoute(storage, { ...detail, route }, { name: 'Renamed' });
+
+  expect(Date.parse((await loadStoredDetail()).route.updatedAt)).toBeGreaterThanOrEqual(startMs);
 });
 
 it('recomputes the statistics', async () => {
@@ -69,6 +76,15 @@ it('rejects a second edit of the same version', async () => {
 
 it('drops the weather samples when the line changes', async () => {
   await editRoute(storage, detail, { segments: [descent] });
+  expect(await storage.database.execute('SELECT * FROM weatherSamples')).toEqual([]);
+});
+
+it('drops the weather samples when the waypoints of a route without a line change', async () => {
+  const waypointsOnly = await editRoute(storage, detail, { segments: [] });
+  await insertWeatherSample(storage, detail.route.id);
+
+  await editRoute(storage, waypointsOnly, { waypoints: [] });
+
   expect(await storage.database.execute('SELECT * FROM weatherSamples')).toEqual([]);
 });
 

@@ -3,6 +3,7 @@ import { createMemoryStorage, type MemoryStorage } from '../../../dev/standIns/c
 import { buildExportContent } from '../../../test/fixtures/buildExportContent';
 import { buildNorthboundPoints, buildSegment } from '../../../test/fixtures/buildSegments';
 import { FALLBACK_NAMES } from '../../../test/fixtures/parseFixture';
+import { STORAGE_PROPERTY_PARAMETERS } from '../../../test/fixtures/propertyParameters';
 import { contentArbitrary } from '../../../test/fixtures/routeArbitraries';
 import type { ExportContent } from '../../types/export';
 import { createDerivedRoute } from '../createDerivedRoute';
@@ -35,7 +36,7 @@ it('keeps every point, in the order of the routes', () =>
         expectedLines,
       );
     }),
-    { seed: 84, numRuns: 30 },
+    STORAGE_PROPERTY_PARAMETERS,
   ));
 
 it('keeps every waypoint', () =>
@@ -44,7 +45,7 @@ it('keeps every waypoint', () =>
       const { waypoints } = await mergeSources(sources);
       expect(waypoints).toMatchObject(sources.flatMap(source => source.waypoints));
     }),
-    { seed: 85, numRuns: 30 },
+    STORAGE_PROPERTY_PARAMETERS,
   ));
 
 it('keeps the groups of the routes apart', async () => {

@@ -10,6 +10,13 @@ let detail: RouteDetail;
 beforeAll(async () => {
   const gpx = buildGpxFixture({
     tracks: [buildNorthboundPoints([100, 200], 1000)],
+    // Repeats the track with a detour, so it is excluded from statistics.
+    routes: [
+      [offsetCoordinate(0), offsetCoordinate(500, 900), offsetCoordinate(1000)].map(point => ({
+        ...point,
+        ele: 333,
+      })),
+    ],
     waypoints: [{ ...offsetCoordinate(0), ele: 777, name: 'Hut' }],
   });
   detail = await importContent(await createMemoryStorage(), 'route.gpx', gpx);
@@ -34,4 +41,8 @@ it('clears the elevation after a move to more than 30 m from the line', async ()
 
 it("gives a new waypoint on the line the line's elevation", async () => {
   expect(await getSavedElevation(createBlankWaypoint(offsetCoordinate(900)))).toBeCloseTo(190, 0);
+});
+
+it('takes the elevation of a line that is excluded from statistics', async () => {
+  expect(await getSavedElevation(offsetCoordinate(500, 900))).toBe(333);
 });

@@ -62,6 +62,11 @@ describe('KMZ', () => {
     await expect(parseFixture(kmz)).rejects.toMatchObject({ reason: 'archiveTooLarge' });
   });
 
+  it('counts the entries together against the inflated size limit', async () => {
+    const kmz = await buildZipBomb(100, new JSZip().file('links.kml', '<NetworkLink/>'));
+    await expect(parseFixture(kmz)).rejects.toMatchObject({ reason: 'archiveTooLarge' });
+  });
+
   it('stops inflating when it is cancelled', async () => {
     const controller = new AbortController();
     const options = { signal: controller.signal, onProgress: () => controller.abort() };

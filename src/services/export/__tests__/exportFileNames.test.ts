@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { PROPERTY_PARAMETERS } from '../../../../test/fixtures/propertyParameters';
 import { buildFileName, buildUniqueFileNames } from '../exportFileNames';
 
 it.each([
@@ -30,7 +31,7 @@ it('gives any text a valid name of at most 255 bytes', () => {
     expect(name).toMatch(/^(?![. ])[^#%?/\\:\p{Control}\p{Surrogate}]+\.geojson$/u);
     expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
   });
-  fc.assert(property, { seed: 3, numRuns: 500 });
+  fc.assert(property, PROPERTY_PARAMETERS);
 });
 
 it.each([

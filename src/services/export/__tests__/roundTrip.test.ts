@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createMemoryStorage } from '../../../../dev/standIns/createMemoryStorage';
 import { importContent } from '../../../../dev/standIns/importContent';
+import { STORAGE_PROPERTY_PARAMETERS } from '../../../../test/fixtures/propertyParameters';
 import { contentArbitrary } from '../../../../test/fixtures/routeArbitraries';
 import { computeRouteStats } from '../../../geometry/computeRouteStats';
 import { measureSegments } from '../../../geometry/measureSegments';
@@ -17,7 +18,7 @@ async function assertRoundTrip(
     const { name, path } = await exportRoute(storage, content, { format });
     await expectSame(await importContent(storage, name, storage.fileSystem.getFile(path)), content);
   });
-  await fc.assert(property, { seed: 45, numRuns: 60 });
+  await fc.assert(property, STORAGE_PROPERTY_PARAMETERS);
 }
 
 describe.each(['gpx', 'kml', 'kmz'] as const)('importing a %s export', format => {

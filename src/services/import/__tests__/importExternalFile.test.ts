@@ -1,12 +1,15 @@
-import { createMemoryStorage, type MemoryStorage } from '../../../../dev/standIns/createMemoryStorage';
+import {
+  createMemoryStorage,
+  type MemoryStorage,
+} from '../../../../dev/standIns/createMemoryStorage';
 import { importContent } from '../../../../dev/standIns/importContent';
 import { buildStraightGpx } from '../../../../test/fixtures/buildStraightGpx';
+import { FALLBACK_NAMES } from '../../../../test/fixtures/parseFixture';
 import type { ExternalFile } from '../../../platform/fileExchange';
 import { getOriginalPath } from '../../storage/paths';
 import { importExternalFile } from '../importExternalFile';
 
 const GPX = buildStraightGpx('Ridge');
-const fallbackNames = { route: 'Untitled', formatWaypointName: String };
 
 let storage: MemoryStorage;
 let temporaryCopy: ExternalFile;
@@ -17,7 +20,10 @@ beforeEach(async () => {
 });
 
 async function importFile(file: ExternalFile, signal?: AbortSignal) {
-  const outcome = await importExternalFile(storage, file, { fallbackNames, signal });
+  const outcome = await importExternalFile(storage, file, {
+    fallbackNames: FALLBACK_NAMES,
+    signal,
+  });
   return { status: outcome?.status ?? null, isKept: await storage.fileSystem.exists(file.path) };
 }
 
@@ -32,7 +38,10 @@ it('removes a temporary copy after a failure', async () => {
 });
 
 it('removes a temporary copy after a cancellation', async () => {
-  expect(await importFile(temporaryCopy, AbortSignal.abort())).toEqual({ status: null, isKept: false });
+  expect(await importFile(temporaryCopy, AbortSignal.abort())).toEqual({
+    status: null,
+    isKept: false,
+  });
 });
 
 it('keeps the temporary copy of a duplicate', async () => {

@@ -1,6 +1,10 @@
 import { createHash } from 'node:crypto';
-import { createMemoryStorage, type MemoryStorage } from '../../../../dev/standIns/createMemoryStorage';
+import {
+  createMemoryStorage,
+  type MemoryStorage,
+} from '../../../../dev/standIns/createMemoryStorage';
 import { buildStraightGpx } from '../../../../test/fixtures/buildStraightGpx';
+import { FALLBACK_NAMES } from '../../../../test/fixtures/parseFixture';
 import type { ExternalFile } from '../../../platform/fileExchange';
 import { StorageFullError } from '../../../platform/StorageFullError';
 import { CancellationError } from '../../../utils/CancellationError';
@@ -10,7 +14,6 @@ import { importRoute, type ImportOptions } from '../importRoute';
 
 const GPX = buildStraightGpx('Ridge');
 const SIZE_LIMIT_BYTES = 52_428_800;
-const fallbackNames = { route: 'Untitled', formatWaypointName: String };
 
 let storage: MemoryStorage;
 let gpxFile: ExternalFile;
@@ -21,7 +24,7 @@ beforeEach(async () => {
 });
 
 function importFile(file: ExternalFile, options: Partial<ImportOptions> = {}) {
-  return importRoute(storage, file, { fallbackNames, ...options });
+  return importRoute(storage, file, { fallbackNames: FALLBACK_NAMES, ...options });
 }
 
 async function expectNothingStored() {
@@ -56,7 +59,10 @@ describe('known content', () => {
   it('returns the existing route whatever the file name', async () => {
     const { route } = await importFile(gpxFile);
 
-    expect(await importFile({ ...gpxFile, name: 'copy.gpx' })).toEqual({ status: 'duplicate', route });
+    expect(await importFile({ ...gpxFile, name: 'copy.gpx' })).toEqual({
+      status: 'duplicate',
+      route,
+    });
   });
 
   it('is stored again with allowsDuplicate', async () => {
