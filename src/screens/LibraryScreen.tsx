@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { Screen } from '../components/common/Screen';
 import { StateMessage } from '../components/common/StateMessage';
 import { EmptyLibrary } from '../components/library/EmptyLibrary';
@@ -15,7 +16,9 @@ export function LibraryScreen(): ReactElement {
   if (status === 'success' && routes.length > 0) {
     return (
       <Screen>
-        <PopulatedLibrary routes={routes} />
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <PopulatedLibrary routes={routes} />
+        </KeyboardAvoidingView>
       </Screen>
     );
   }
@@ -36,3 +39,7 @@ export function LibraryScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useSidePanelWidth } from '../../hooks/useSidePanelWidth';
@@ -29,7 +29,10 @@ export function EditorLayout({ renderMap, footer, children }: EditorLayoutProps)
   useSnackbarOffset(bottomInset + BUTTON_HEIGHT + FOOTER_PADDING);
 
   return (
-    <View style={[styles.fill, sidePanelWidth !== null && styles.sideBySide]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, sidePanelWidth !== null && styles.sideBySide]}
+    >
       <View style={[styles.map, { minHeight: isKeyboardVisible ? RADII.sheet : MIN_MAP_HEIGHT }]}>
         {renderMap({ right: insets.right, bottom: sidePanelWidth ? bottomInset : RADII.sheet })}
       </View>
@@ -42,7 +45,7 @@ export function EditorLayout({ renderMap, footer, children }: EditorLayoutProps)
         <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
         <View style={styles.footer}>{footer}</View>
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 

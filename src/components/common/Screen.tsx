@@ -1,19 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native';
+import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface ScreenProps {
   children: ReactNode;
 }
 
-/** The root of every screen: the canvas, which shrinks to stay above the keyboard. */
+/**
+ * The root of every screen. It leaves the keyboard to the screens that have an input: Route Map
+ * would lose its camera by shrinking behind a dialog or an editor.
+ */
 export function Screen({ children }: ScreenProps): ReactElement {
   const styles = useStyles();
-  return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {children}
-    </KeyboardAvoidingView>
-  );
+  return <View style={styles.screen}>{children}</View>;
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
