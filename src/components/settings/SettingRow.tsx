@@ -36,5 +36,6 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
-  title: { flexGrow: 1, flexShrink: 1, paddingVertical: 4 },
+  // With flexShrink too, Yoga would give the title a zero basis and never wrap the row.
+  title: { flexGrow: 1, maxWidth: '100%', paddingVertical: 4 },
 });
