@@ -84,7 +84,7 @@ test('hundreds of stages', async ({ page }) => {
   await showGroups(page);
   await captureScreenshots(page, 'stages-many');
 
-  await tapControl(page, 'Show all 300 stages');
+  await tapControl(page, 'Show 295 more');
   await page.getByRole('searchbox', { name: 'Search stages' }).fill('12');
   await expect(page.getByText('Stage 120')).toBeVisible();
   await captureScreenshots(page, 'stages-search');

@@ -1,5 +1,6 @@
 import { least } from 'd3-array';
-import type { Coordinate } from '../types/geometry';
+import { unwrapLongitude } from '../geometry/distance';
+import type { Bounds, Coordinate } from '../types/geometry';
 import type { Waypoint } from '../types/route';
 import { clamp } from '../utils/math';
 import { forEachChunk } from '../utils/scheduler';
@@ -18,6 +19,8 @@ const MAX_PIN_COUNT = 40;
 /** Keeps the map and the dots readable between pins when most waypoints get none. */
 const DENSE_PIN_SPACING = 22;
 const DOT_TOUCH_RADIUS = 22;
+/** A fit includes the pins this share of its size outside it, such as the hut beside a stage's end. */
+const FIT_MARGIN_FRACTION = 0.1;
 const CHUNK_SIZE = 1_000;
 
 export interface WaypointPlacement {
@@ -81,16 +84,34 @@ export async function findPressedWaypoint(
   return least(hits, measureOffset)?.waypoint;
 }
 
-/** Returns the labelled pins that a fitted camera must show; none when most waypoints are dots. */
-export function listPinBoxes(waypoints: Waypoint[]): MarkerBox[] {
+/** Returns the labelled pins that a fit of bounds must show; none when most waypoints are dots. */
+export function listPinBoxes(waypoints: Waypoint[], bounds: Bounds): MarkerBox[] {
   if (waypoints.length > MAX_PIN_COUNT) {
     return [];
   }
-  return waypoints.map(waypoint => {
-    const halfWidth = estimateLabelWidth(waypoint) / 2;
-    const extent = { top: PIN_HEIGHT + LABEL_HEIGHT, right: halfWidth, bottom: 0, left: halfWidth };
-    return { coordinate: waypoint, extent };
-  });
+  return waypoints
+    .filter(waypoint => isNearBounds(waypoint, bounds))
+    .map(waypoint => {
+      const halfWidth = estimateLabelWidth(waypoint) / 2;
+      const extent = {
+        top: PIN_HEIGHT + LABEL_HEIGHT,
+        right: halfWidth,
+        bottom: 0,
+        left: halfWidth,
+      };
+      return { coordinate: waypoint, extent };
+    });
+}
+
+function isNearBounds({ lat, lon }: Coordinate, bounds: Bounds): boolean {
+  const { minLat, maxLat, minLon, maxLon } = bounds;
+  const marginDeg = FIT_MARGIN_FRACTION * Math.max(maxLat - minLat, maxLon - minLon);
+  const isNear = (value: number, min: number, max: number): boolean =>
+    value >= min - marginDeg && value <= max + marginDeg;
+  return (
+    isNear(lat, minLat, maxLat) &&
+    isNear(unwrapLongitude(lon, (minLon + maxLon) / 2), minLon, maxLon)
+  );
 }
 
 async function projectWaypoints(

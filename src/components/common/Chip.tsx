@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
+import { MAX_FONT_SCALE, MAX_MAP_FONT_SCALE } from '../../theme/typography';
 import type { IconName } from '../../types/icon';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -58,6 +59,7 @@ export function Chip({
       <View
         style={[
           styles.pill,
+          isOverMap && styles.overMap,
           styles[variant],
           isSelected && styles.selected,
           isLabelHidden && styles.iconOnly,
@@ -65,7 +67,11 @@ export function Chip({
       >
         {icon && <Icon name={icon} size={isOverMap ? 16 : 20} color={color} />}
         {!isLabelHidden && (
-          <Text variant={isOverMap ? 'footnoteStrong' : 'bodyStrong'} color={color}>
+          <Text
+            variant={isOverMap ? 'footnoteStrong' : 'bodyStrong'}
+            color={color}
+            maxFontSizeMultiplier={isOverMap ? MAX_MAP_FONT_SCALE : MAX_FONT_SCALE}
+          >
             {label}
           </Text>
         )}
@@ -75,7 +81,7 @@ export function Chip({
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const useStyles = createThemedStyles(({ colors, isDark }) => ({
   target: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   pill: {
     minHeight: 36,
@@ -89,8 +95,13 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   plain: { backgroundColor: colors.surfaceVariant },
   tinted: { backgroundColor: colors.accentContainer },
-  floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
-  unavailable: { backgroundColor: colors.surfaceVariant, opacity: 0.85 },
-  selected: { backgroundColor: colors.accent },
+  overMap: { paddingHorizontal: 10, borderWidth: 1 },
+  floating: {
+    borderColor: isDark ? colors.outline : colors.surface,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  unavailable: { borderColor: colors.outlineStrong, backgroundColor: colors.surfaceVariant },
+  selected: { borderColor: colors.accent, backgroundColor: colors.accent },
   iconOnly: { alignSelf: 'center', paddingHorizontal: 8 },
 }));

@@ -1,6 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '../../context/SettingsContext';
+import { findPathRange } from '../../geometry/findPathRange';
+import { slicePoints } from '../../geometry/points';
+import type { MapTarget } from '../../hooks/route/useMapSelection';
 import { getAverageGradePercent, getClimbCategory, type Climb } from '../../planning/findClimbs';
 import type { RoutePath } from '../../types/geometry';
 import { Badge } from '../common/Badge';
@@ -11,23 +14,36 @@ interface ClimbRowProps {
   path: RoutePath;
   climb: Climb;
   showsCategory: boolean;
-  onPress: () => void;
+  onSelectTarget: (target: MapTarget) => void;
 }
 
-export function ClimbRow({ path, climb, showsCategory, onPress }: ClimbRowProps): ReactElement {
+export function ClimbRow({
+  path,
+  climb,
+  showsCategory,
+  onSelectTarget,
+}: ClimbRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatElevation, formatNumber } = useFormatter();
   const category = showsCategory ? getClimbCategory(climb) : null;
+  const title = t('plan.climbs.summary', {
+    length: formatDistance(climb.endM - climb.startM),
+    grade: formatNumber(getAverageGradePercent(climb), 1),
+  });
+  const subtitle = t('plan.climbs.details', {
+    start: formatDistance(climb.startM),
+    height: formatElevation(climb.heightM),
+  });
+
+  function handlePress(): void {
+    const range = findPathRange(path, climb.startM, climb.endM);
+    onSelectTarget({ title, subtitle, lines: [slicePoints(path, range)], range });
+  }
+
   return (
     <ListRow
-      title={t('plan.climbs.summary', {
-        length: formatDistance(climb.endM - climb.startM),
-        grade: formatNumber(getAverageGradePercent(climb), 1),
-      })}
-      subtitle={t('plan.climbs.details', {
-        start: formatDistance(climb.startM),
-        height: formatElevation(climb.heightM),
-      })}
+      title={title}
+      subtitle={subtitle}
       leading={<ClimbProfile path={path} climb={climb} />}
       trailing={
         category && (
@@ -35,7 +51,7 @@ export function ClimbRow({ path, climb, showsCategory, onPress }: ClimbRowProps)
         )
       }
       accessibilityHint={t('plan.showOnMap')}
-      onPress={onPress}
+      onPress={handlePress}
     />
   );
 }

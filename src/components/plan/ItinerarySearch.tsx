@@ -1,16 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { getObjectId } from '../../hooks/map/getObjectId';
+import { StyleSheet } from 'react-native';
 import { useItinerarySearch } from '../../hooks/plan/useItinerarySearch';
 import type { Itinerary, ItineraryStop } from '../../planning/buildItinerary';
 import type { Waypoint } from '../../types/route';
-import { SearchField } from '../common/SearchField';
-import { StateMessage } from '../common/StateMessage';
 import { Text } from '../common/Text';
 import { OffRouteRow } from './OffRouteRow';
 import type { PlanListProps } from './PlanProps';
-import { SheetList } from './SheetList';
+import { SearchableList } from './SearchableList';
 import { StopRow } from './StopRow';
 
 /** A string is a heading. */
@@ -51,36 +48,22 @@ export function ItinerarySearch({
   }
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField
-          label={t('plan.itinerary.search')}
-          value={query}
-          onChangeText={setQuery}
-          autoFocus={autoFocus}
-        />
-      </View>
-      <SheetList
-        // New matches start at the top.
-        key={getObjectId(matches)}
-        data={listSection(t('plan.itinerary.alongRoute'), matches.stops).concat(
-          listSection(t('plan.itinerary.offRoute'), matches.offRouteWaypoints),
-        )}
-        renderItem={renderItem}
-        getItemType={item => typeof item}
-        ListEmptyComponent={
-          <StateMessage
-            icon="search"
-            title={t('plan.itinerary.noMatchTitle')}
-            message={t('plan.itinerary.noMatchMessage')}
-          />
-        }
-      />
-    </>
+    <SearchableList
+      searchLabel={t('plan.itinerary.search')}
+      query={query}
+      onQueryChange={setQuery}
+      autoFocus={autoFocus}
+      noMatchTitle={t('plan.itinerary.noMatchTitle')}
+      noMatchMessage={t('plan.itinerary.noMatchMessage')}
+      data={listSection(t('plan.itinerary.alongRoute'), matches.stops).concat(
+        listSection(t('plan.itinerary.offRoute'), matches.offRouteWaypoints),
+      )}
+      renderItem={renderItem}
+      getItemType={item => typeof item}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: 14, paddingBottom: 8 },
   heading: { paddingHorizontal: 14, paddingTop: 16, paddingBottom: 8 },
 });

@@ -24,13 +24,14 @@ export function OffRouteRow({ waypoint, onSelectTarget }: OffRouteRowProps): Rea
     buildExcerpt(waypoint.description),
   ];
   const coordinates = [waypoint.lat, waypoint.lon].map(formatDegrees).join(', ');
+  const subtitle = details.filter(Boolean).join(' · ') || coordinates;
   return (
     <ListRow
       title={waypoint.name}
-      subtitle={details.filter(Boolean).join(' · ') || coordinates}
+      subtitle={subtitle}
       leading={<StopIcon icon={getSymbolIcon(waypoint.symbol)} />}
       accessibilityHint={t('plan.showOnMap')}
-      onPress={() => onSelectTarget({ waypoint })}
+      onPress={() => onSelectTarget({ title: waypoint.name, subtitle, waypoint })}
     />
   );
 }

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
 import { SegmentGroupList } from '../segmentGroups/SegmentGroupList';
 import { ClimbList } from './ClimbList';
 import { EstimateCard } from './EstimateCard';
@@ -7,9 +10,14 @@ import { ItineraryList } from './ItineraryList';
 import { PlanControls } from './PlanControls';
 import type { PlanListProps } from './PlanProps';
 
+interface PlanPanelProps extends PlanListProps {
+  onAddWaypoint: () => void;
+}
+
 /** The lowest section of the route sheet. */
-export function PlanPanel(props: PlanListProps): ReactElement {
-  const { detail, plan, weather, onSelectTarget } = props;
+export function PlanPanel({ onAddWaypoint, ...listProps }: PlanPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { detail, plan, weather, onSelectTarget } = listProps;
   const { distanceM, hasElevation } = detail.route.stats;
   return (
     <>
@@ -27,7 +35,16 @@ export function PlanPanel(props: PlanListProps): ReactElement {
           onSelectTarget={onSelectTarget}
         />
       )}
-      <ItineraryList {...props} />
+      <ItineraryList {...listProps} />
+      <Card>
+        <ListRow
+          icon="mdi:map-marker-plus-outline"
+          title={t('waypoint.addTitle')}
+          subtitle={t('plan.itinerary.addHint')}
+          aria-label={t('waypoint.addTitle')}
+          onPress={onAddWaypoint}
+        />
+      </Card>
     </>
   );
 }

@@ -1,10 +1,12 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, RefAttributes } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
+type SheetListProps<Item> = FlashListProps<Item> & RefAttributes<FlashListRef<Item>>;
+
 /** A virtualized list that takes all the height that its Sheet can have. */
-export function SheetList<Item>(props: FlashListProps<Item>): ReactElement {
+export function SheetList<Item>(props: SheetListProps<Item>): ReactElement {
   const styles = useStyles();
   const { height } = useWindowDimensions();
   return (

@@ -6,7 +6,7 @@ import { useFormatter } from '../../context/SettingsContext';
 import { findPathRange } from '../../geometry/findPathRange';
 import { slicePoints } from '../../geometry/points';
 import { useRouteClock } from '../../hooks/plan/useRouteClock';
-import type { MapTarget } from '../../hooks/route/useMapSelection';
+import type { TargetGeometry } from '../../hooks/route/useMapSelection';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { getRoundedGainM, type ItineraryStop } from '../../planning/buildItinerary';
 import { findNearbyForecast } from '../../planning/forecastLookup';
@@ -48,6 +48,7 @@ export function StopRow({
     stop.elevationM !== null && formatElevation(stop.elevationM),
     gainM > 0 && `+${formatElevation(gainM)}`,
   ].filter(Boolean);
+  const subtitle = details.join(' · ');
 
   const arrivalMs = schedule && getArrivalMs(schedule, stop.distanceM);
   const hour =
@@ -61,7 +62,7 @@ export function StopRow({
   return (
     <ListRow
       title={name}
-      subtitle={details.join(' · ')}
+      subtitle={subtitle}
       leading={<StopIcon icon={icon} isStart={stop.kind === 'start'} />}
       trailing={
         <View style={styles.arrival}>
@@ -80,12 +81,12 @@ export function StopRow({
         .filter(Boolean)
         .join(', ')}
       accessibilityHint={t('plan.showOnMap')}
-      onPress={() => onSelectTarget(buildTarget(detail.path, stop))}
+      onPress={() => onSelectTarget({ title: name, subtitle, ...locateStop(detail.path, stop) })}
     />
   );
 }
 
-function buildTarget(path: RoutePath, stop: ItineraryStop): MapTarget {
+function locateStop(path: RoutePath, stop: ItineraryStop): TargetGeometry {
   const { distanceM, pointIndex } = stop;
   const marginM = HIGHLIGHT_FRACTION * path.distanceM;
   const range = findPathRange(path, distanceM - marginM, distanceM + marginM);

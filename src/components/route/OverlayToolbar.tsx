@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useMapFontScale } from '../../hooks/map/useMapFontScale';
 import type { LineColoring } from '../../map/LineColoring';
 import { showSnackbar } from '../../stores/snackbarStore';
 import { Chip } from '../common/Chip';
 import { IconButton } from '../common/IconButton';
+
+/** A narrower toolbar omits the chips' icons, so that the labels fit one row in every language. */
+const MIN_WIDTH_WITH_ICONS = 370;
 
 const COLORING_CHIPS = [
   { coloring: 'elevation', icon: 'mdi:image-filter-hdr' },
   { coloring: 'slope', icon: 'mdi:slope-uphill' },
 ] as const;
 
-interface OverlayToolbarProps extends Pick<ViewProps, 'style' | 'onLayout'> {
+interface OverlayToolbarProps {
+  width: number;
   hasElevation: boolean;
   lineColoring: LineColoring;
   isWeatherOn: boolean;
@@ -22,16 +27,16 @@ interface OverlayToolbarProps extends Pick<ViewProps, 'style' | 'onLayout'> {
 
 /** The overlay toggles and the map style button along the top of the map. */
 export function OverlayToolbar({
+  width,
   hasElevation,
   lineColoring,
   isWeatherOn,
   onLineColoringChange,
   onWeatherChange,
   onMapStylePress,
-  style,
-  onLayout,
 }: OverlayToolbarProps): ReactElement {
   const { t } = useTranslation();
+  const showsIcons = width >= MIN_WIDTH_WITH_ICONS * useMapFontScale();
 
   function handleColoringPress(coloring: LineColoring): void {
     if (hasElevation) {
@@ -42,20 +47,14 @@ export function OverlayToolbar({
   }
 
   return (
-    <View onLayout={onLayout} style={[styles.toolbar, style]}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        alwaysBounceHorizontal={false}
-        style={styles.scroller}
-        contentContainerStyle={styles.chips}
-      >
+    <View style={styles.toolbar}>
+      <View style={styles.chips}>
         {COLORING_CHIPS.map(({ coloring, icon }) => (
           <Chip
             key={coloring}
             role="switch"
             variant={hasElevation ? 'floating' : 'unavailable'}
-            icon={icon}
+            icon={showsIcons ? icon : undefined}
             label={t(`route.overlays.${coloring}`)}
             accessibilityHint={hasElevation ? undefined : t('route.overlays.needsElevation')}
             isSelected={coloring === lineColoring}
@@ -65,12 +64,12 @@ export function OverlayToolbar({
         <Chip
           role="switch"
           variant="floating"
-          icon="mdi:weather-partly-cloudy"
+          icon={showsIcons ? 'mdi:weather-partly-cloudy' : undefined}
           label={t('route.overlays.weather')}
           isSelected={isWeatherOn}
           onPress={() => onWeatherChange(!isWeatherOn)}
         />
-      </ScrollView>
+      </View>
       <IconButton
         variant="floating"
         icon="layers-outline"
@@ -83,14 +82,17 @@ export function OverlayToolbar({
 
 const styles = StyleSheet.create({
   toolbar: {
-    position: 'absolute',
-    top: 0,
     flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingRight: 12,
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
     pointerEvents: 'box-none',
   },
-  scroller: { flexGrow: 0 },
-  chips: { gap: 6, paddingLeft: 12, paddingRight: 8, paddingVertical: 8 },
+  chips: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 6,
+    pointerEvents: 'box-none',
+  },
 });

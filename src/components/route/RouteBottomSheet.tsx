@@ -1,59 +1,48 @@
 import BottomSheet, {
   BottomSheetScrollView,
+  type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
-  type BottomSheetScrollViewMethods,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SHEET_HANDLE_HEIGHT, SHEET_LEVELS } from '../../hooks/route/useRouteSheet';
+import {
+  SHEET_HANDLE_HEIGHT,
+  SHEET_LEVELS,
+  SHEET_SECTIONS,
+} from '../../hooks/route/computeSheetLayout';
+import { useSheetScroll } from '../../hooks/route/useSheetScroll';
 import { useBackButton } from '../../hooks/useBackButton';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, MOTION_DURATION_MS, RADII } from '../../theme/metrics';
 import { SheetHandle } from '../common/SheetHandle';
 import { Touchable } from '../common/Touchable';
-import type { RouteSheetProps } from './RouteSheetProps';
-import { useRouteSheetStyles } from './useRouteSheetStyles';
+import { CollapsibleSection } from './CollapsibleSection';
+import type { SheetContainerProps } from './SheetContainerProps';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
 
-export function RouteBottomSheet({
-  sheet,
-  renderSummary,
-  profile,
-  plan,
-}: RouteSheetProps): ReactElement {
+export function RouteBottomSheet({ sheet, renderSections }: SheetContainerProps): ReactElement {
   const styles = useStyles();
-  const sheetStyles = useRouteSheetStyles();
-  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { t } = useTranslation();
-  const { level, setLevel, heights } = sheet;
+  const { level, setLevel, layout } = sheet;
   const levelIndex = SHEET_LEVELS.indexOf(level);
-  const scrollView = useRef<BottomSheetScrollViewMethods>(null);
-  const isPlanRequested = useRef(false);
+  const animatedIndex = useSharedValue(levelIndex);
+  const { scrollViewRef, showPlan, handleScroll, handleSettle } = useSheetScroll(sheet);
+  const sections = renderSections(showPlan);
   const snapPoints = useMemo(
-    () => [heights.summary, heights.profile, heights.full],
-    [heights.summary, heights.profile, heights.full],
+    () => [layout.summary.height, layout.profile.height, layout.full.height],
+    [layout.summary.height, layout.profile.height, layout.full.height],
   );
   useBackButton(() => setLevel('summary'), isFocused && level !== 'summary');
 
   // Changing the index prop makes the library write a shared value while it renders.
   const [initialIndex] = useState(levelIndex);
-  const bottomSheet = useRef<BottomSheet>(null);
-  useEffect(() => bottomSheet.current?.snapToIndex(levelIndex), [levelIndex]);
-
-  // The next section would otherwise show in the safe area below the current one.
-  const animatedIndex = useSharedValue(levelIndex);
-  const profileStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.get(), [0, 0.2], [0, 1], 'clamp'),
-  }));
-  const planStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(animatedIndex.get(), [1, 1.2], [0, 1], 'clamp'),
-  }));
+  const bottomSheetRef = useRef<BottomSheet>(null);
+  useEffect(() => bottomSheetRef.current?.snapToIndex(levelIndex), [levelIndex]);
 
   const renderHandle = useCallback(() => {
     const nextLevel = SHEET_LEVELS[(levelIndex + 1) % SHEET_LEVELS.length];
@@ -69,37 +58,12 @@ export function RouteBottomSheet({
     );
   }, [levelIndex, setLevel, styles, t]);
 
-  function scrollToPlan(): void {
-    scrollView.current?.scrollTo({ y: sheet.planOffset });
-  }
-
-  // The content scrolls only once the sheet has settled at its full height.
-  function showPlan(): void {
-    if (level === 'full') {
-      scrollToPlan();
-    } else {
-      isPlanRequested.current = true;
-      setLevel('full');
-    }
-  }
-
-  function handleSettle(index: number): void {
-    const settledLevel = SHEET_LEVELS[Math.max(index, 0)];
-    setLevel(settledLevel);
-    if (settledLevel !== 'full') {
-      scrollView.current?.scrollTo({ y: 0, animated: false });
-    } else if (isPlanRequested.current) {
-      scrollToPlan();
-    }
-    isPlanRequested.current = false;
-  }
-
   return (
     <BottomSheet
       accessible={false}
       accessibilityRole="none"
       accessibilityLabel=""
-      ref={bottomSheet}
+      ref={bottomSheetRef}
       index={initialIndex}
       animatedIndex={animatedIndex}
       snapPoints={snapPoints}
@@ -110,33 +74,37 @@ export function RouteBottomSheet({
       activeOffsetY={[-10, 10]}
       failOffsetX={[-10, 10]}
       handleComponent={renderHandle}
+      backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
-      onChange={handleSettle}
+      onChange={index => handleSettle(SHEET_LEVELS[Math.max(index, 0)])}
     >
       <BottomSheetScrollView
-        ref={scrollView}
-        contentContainerStyle={sheetStyles.content}
+        ref={scrollViewRef}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
+        onScroll={handleScroll}
       >
-        <View onLayout={sheet.handleSummaryLayout} style={sheetStyles.section}>
-          {renderSummary(showPlan)}
-        </View>
-        <Animated.View
-          onLayout={sheet.handleProfileLayout}
-          aria-hidden={level === 'summary'}
-          style={[sheetStyles.section, profileStyle]}
-        >
-          {profile}
-        </Animated.View>
-        <Animated.View
-          aria-hidden={level !== 'full'}
-          style={[sheetStyles.plan, { paddingBottom: insets.bottom + 16 }, planStyle]}
-        >
-          {plan}
-        </Animated.View>
+        {SHEET_SECTIONS.map(section => (
+          <CollapsibleSection
+            key={section}
+            sheet={sheet}
+            section={section}
+            animatedIndex={animatedIndex}
+          >
+            {sections[section]}
+          </CollapsibleSection>
+        ))}
       </BottomSheetScrollView>
     </BottomSheet>
   );
+}
+
+/** Fades the map into the app bar, so that it does not show beside the full sheet's corners. */
+function SheetBackdrop({ animatedIndex, style }: BottomSheetBackdropProps): ReactElement {
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [1.5, 2], [0, 1], 'clamp'),
+  }));
+  return <Animated.View style={[style, useStyles().backdrop, fadeStyle]} />;
 }
 
 /** The library's own background has a fixed English accessibility label. */
@@ -145,6 +113,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
+  backdrop: { backgroundColor: colors.appBar, pointerEvents: 'none' },
   background: {
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
@@ -152,4 +121,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   handle: { height: SHEET_HANDLE_HEIGHT },
+  content: { flexGrow: 1 },
 }));

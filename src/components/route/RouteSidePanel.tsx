@@ -1,35 +1,32 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { computeSectionOffset, SHEET_SECTIONS } from '../../hooks/route/computeSheetLayout';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import type { RouteSheetProps } from './RouteSheetProps';
-import { useRouteSheetStyles } from './useRouteSheetStyles';
+import { RouteSheetSection } from './RouteSheetSection';
+import type { SheetContainerProps } from './SheetContainerProps';
 
-export function RouteSidePanel({
-  sheet,
-  renderSummary,
-  profile,
-  plan,
-}: RouteSheetProps): ReactElement {
+const TOP_PADDING = 16;
+
+export function RouteSidePanel({ sheet, renderSections }: SheetContainerProps): ReactElement {
   const styles = useStyles();
-  const sheetStyles = useRouteSheetStyles();
   const insets = useSafeAreaInsets();
   const scrollView = useRef<ScrollView>(null);
+  const planOffset = TOP_PADDING + computeSectionOffset('plan', sheet.sectionHeights);
+  const sections = renderSections(() => scrollView.current?.scrollTo({ y: planOffset }));
 
   return (
     <View style={[styles.panel, { width: sheet.sidePanelWidth, paddingLeft: insets.left }]}>
       <ScrollView
         ref={scrollView}
-        contentContainerStyle={sheetStyles.content}
+        contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
       >
-        <View onLayout={sheet.handleSummaryLayout} style={[sheetStyles.section, styles.summary]}>
-          {renderSummary(() => scrollView.current?.scrollTo({ y: sheet.planOffset }))}
-        </View>
-        <View onLayout={sheet.handleProfileLayout} style={sheetStyles.section}>
-          {profile}
-        </View>
-        <View style={[sheetStyles.plan, { paddingBottom: insets.bottom + 16 }]}>{plan}</View>
+        {SHEET_SECTIONS.map(section => (
+          <RouteSheetSection key={section} sheet={sheet} section={section}>
+            {sections[section]}
+          </RouteSheetSection>
+        ))}
       </ScrollView>
     </View>
   );
@@ -37,5 +34,5 @@ export function RouteSidePanel({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   panel: { borderRightWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
-  summary: { paddingTop: 16 },
+  content: { flexGrow: 1, paddingTop: TOP_PADDING },
 }));

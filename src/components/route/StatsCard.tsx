@@ -1,43 +1,64 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../context/SettingsContext';
 import type { RouteStats } from '../../types/route';
 import { Figure } from '../common/Figure';
+
+const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
+
+const FIGURE_PAIRS = [
+  ['distance', 'duration'],
+  ['gain', 'highest'],
+  ['loss', 'lowest'],
+] as const;
 
 interface StatsCardProps {
   stats: RouteStats;
 }
 
+/** Each pair of figures is a column, or a row when the text is large. */
 export function StatsCard({ stats }: StatsCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatElevation } = useFormatter();
-  const figures = [
-    { key: 'distance', size: 'large', value: formatDistance(stats.distanceM) },
-    { key: 'gain', size: 'large', value: formatElevation(stats.hasElevation ? stats.gainM : null) },
-    { key: 'loss', size: 'large', value: formatElevation(stats.hasElevation ? stats.lossM : null) },
-    { key: 'duration', size: 'small', value: formatDuration(stats.durationS) },
-    { key: 'highest', size: 'small', value: formatElevation(stats.maxEleM) },
-    { key: 'lowest', size: 'small', value: formatElevation(stats.minEleM) },
-  ] as const;
+  const { fontScale } = useWindowDimensions();
+  const styles = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? rowStyles : columnStyles;
+  const values = {
+    distance: formatDistance(stats.distanceM),
+    duration: formatDuration(stats.durationS),
+    gain: formatElevation(stats.hasElevation ? stats.gainM : null),
+    highest: formatElevation(stats.maxEleM),
+    loss: formatElevation(stats.hasElevation ? stats.lossM : null),
+    lowest: formatElevation(stats.minEleM),
+  };
 
   return (
-    <View style={styles.grid}>
-      {figures.map(({ key, size, value }) => (
-        <Figure
-          key={key}
-          label={t(`route.stats.${key}`)}
-          value={value}
-          size={size}
-          style={styles.cell}
-        />
+    <View style={styles.card}>
+      {FIGURE_PAIRS.map(pair => (
+        <View key={pair[0]} style={styles.pair}>
+          {pair.map((name, index) => (
+            <Figure
+              key={name}
+              label={t(`route.stats.${name}`)}
+              value={values[name]}
+              size={index === 0 ? 'large' : 'small'}
+              style={styles.figure}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  // Three columns, or fewer when large text makes the figures wider.
-  cell: { flexGrow: 1, minWidth: '33%', paddingRight: 4 },
+const columnStyles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
+  pair: { flexGrow: 1, minWidth: '30%', gap: 8 },
+  figure: { paddingRight: 4 },
+});
+
+const rowStyles = StyleSheet.create({
+  card: { gap: 4 },
+  pair: { flexDirection: 'row', flexWrap: 'wrap' },
+  figure: { minWidth: '50%', paddingRight: 4 },
 });

@@ -1,20 +1,14 @@
-import { Fragment, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../context/SettingsContext';
 import { listSegmentGroups, type SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import type { MapTarget } from '../../hooks/route/useMapSelection';
 import type { RouteDetail } from '../../types/route';
-import { Button } from '../common/Button';
-import { Card } from '../common/Card';
 import { Section } from '../common/Section';
 import { Sheet } from '../common/Sheet';
+import { TruncatedCard } from '../plan/TruncatedCard';
 import { SegmentGroupMenu } from './SegmentGroupMenu';
 import { SegmentGroupRow } from './SegmentGroupRow';
 import { SegmentGroupSearch } from './SegmentGroupSearch';
-
-/** A longer list shows PREVIEW_ROW_COUNT rows and opens the rest in a sheet. */
-const MAX_INLINE_ROW_COUNT = 8;
-const PREVIEW_ROW_COUNT = 5;
 
 interface SegmentGroupListProps {
   detail: RouteDetail;
@@ -27,20 +21,17 @@ export function SegmentGroupList({
   onSelectTarget,
 }: SegmentGroupListProps): ReactElement | null {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   const groups = useMemo(() => listSegmentGroups(detail.segments), [detail.segments]);
   const [isFullListOpen, setIsFullListOpen] = useState(false);
   const [menuGroupIndex, setMenuGroupIndex] = useState<number | null>(null);
   if (groups.length < 2) {
     return null;
   }
-  const isTruncated = groups.length > MAX_INLINE_ROW_COUNT;
-  const inlineGroups = isTruncated ? groups.slice(0, PREVIEW_ROW_COUNT) : groups;
   const menuGroup = groups.find(group => group.groupIndex === menuGroupIndex);
 
-  function handleSelect({ segments, range }: SegmentGroup): void {
+  function handleSelect(target: MapTarget): void {
     setIsFullListOpen(false);
-    onSelectTarget({ lines: segments.map(segment => segment.points), range });
+    onSelectTarget(target);
   }
 
   function renderRow(group: SegmentGroup): ReactElement {
@@ -48,7 +39,7 @@ export function SegmentGroupList({
       <SegmentGroupRow
         detail={detail}
         group={group}
-        onPress={() => handleSelect(group)}
+        onSelectTarget={handleSelect}
         onMenuPress={() => setMenuGroupIndex(group.groupIndex)}
       />
     );
@@ -56,18 +47,12 @@ export function SegmentGroupList({
 
   return (
     <Section title={t('stages.title')}>
-      <Card>
-        {inlineGroups.map(group => (
-          <Fragment key={group.groupIndex}>{renderRow(group)}</Fragment>
-        ))}
-        {isTruncated && (
-          <Button
-            variant="text"
-            label={t('stages.showAll', { total: formatNumber(groups.length) })}
-            onPress={() => setIsFullListOpen(true)}
-          />
-        )}
-      </Card>
+      <TruncatedCard
+        items={groups}
+        previewRowCount={5}
+        renderRow={renderRow}
+        onShowMore={() => setIsFullListOpen(true)}
+      />
       {isFullListOpen && (
         <Sheet
           title={t('stages.title')}

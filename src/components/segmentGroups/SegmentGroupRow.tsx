@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
+import type { MapTarget } from '../../hooks/route/useMapSelection';
 import { useSegmentGroupFigures } from '../../hooks/segmentGroups/useSegmentGroupFigures';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import type { RouteDetail } from '../../types/route';
@@ -17,14 +18,14 @@ import { SegmentGroupNumber } from './SegmentGroupNumber';
 interface SegmentGroupRowProps {
   detail: RouteDetail;
   group: SegmentGroup;
-  onPress: () => void;
+  onSelectTarget: (target: MapTarget) => void;
   onMenuPress: () => void;
 }
 
 export function SegmentGroupRow({
   detail,
   group,
-  onPress,
+  onSelectTarget,
   onMenuPress,
 }: SegmentGroupRowProps): ReactElement {
   const { t } = useTranslation();
@@ -41,12 +42,21 @@ export function SegmentGroupRow({
     ...badgeLabels,
   ].join(', ');
 
+  function handlePress(): void {
+    onSelectTarget({
+      title: name,
+      subtitle: (figures ?? []).map(({ value }) => value).join(' · '),
+      lines: group.segments.map(segment => segment.points),
+      range: group.range,
+    });
+  }
+
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={accessibilityLabel}
         accessibilityHint={t('stages.selectHint')}
-        onPress={() => onPress()}
+        onPress={handlePress}
         style={styles.summary}
       >
         <SegmentGroupNumber group={group} />

@@ -1,11 +1,8 @@
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import { createSearchMatcher } from '../../utils/searchText';
-import { SearchField } from '../common/SearchField';
-import { StateMessage } from '../common/StateMessage';
-import { SheetList } from '../plan/SheetList';
+import { SearchableList } from '../plan/SearchableList';
 import { formatGroupName } from './formatGroupName';
 
 interface SegmentGroupSearchProps {
@@ -24,28 +21,15 @@ export function SegmentGroupSearch({ groups, renderRow }: SegmentGroupSearchProp
   }, [groups, deferredQuery, t]);
 
   return (
-    <>
-      <View style={styles.search}>
-        <SearchField label={t('stages.search')} value={query} onChangeText={setQuery} />
-      </View>
-      <SheetList
-        // Each query starts at the top of its matches.
-        key={deferredQuery}
-        data={matchingGroups}
-        keyExtractor={group => String(group.groupIndex)}
-        renderItem={({ item }) => renderRow(item)}
-        ListEmptyComponent={
-          <StateMessage
-            icon="search"
-            title={t('stages.noMatchTitle')}
-            message={t('stages.noMatchMessage')}
-          />
-        }
-      />
-    </>
+    <SearchableList
+      searchLabel={t('stages.search')}
+      query={query}
+      onQueryChange={setQuery}
+      noMatchTitle={t('stages.noMatchTitle')}
+      noMatchMessage={t('stages.noMatchMessage')}
+      data={matchingGroups}
+      keyExtractor={group => String(group.groupIndex)}
+      renderItem={({ item }) => renderRow(item)}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: 14, paddingBottom: 8 },
-});

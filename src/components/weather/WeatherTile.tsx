@@ -13,6 +13,7 @@ import { Text } from '../common/Text';
 import { WeatherReading } from './WeatherReading';
 
 export const MIN_TILE_WIDTH = 84;
+export const TILE_GAP = 6;
 const PRECIPITATION_DIGITS = { metric: 1, imperial: 2 };
 
 interface WeatherTileProps {

@@ -11,7 +11,7 @@ import { ROUTE_COLORS, type RouteColors } from '../../theme/mapColors';
 import type { IndexRange } from '../../types/geometry';
 import type { RouteDetail } from '../../types/route';
 import type { MapStyleId } from '../../types/settings';
-import { getObjectId } from './getObjectId';
+import { getObjectId } from '../../utils/getObjectId';
 
 export interface LineOptions {
   detail: RouteDetail;

@@ -5,7 +5,7 @@ import { buildArrowGeoJson, buildWaypointGeoJson } from '../../map/pointGeoJson'
 import { ARROW_LAYERS, WAYPOINT_LAYERS } from '../../map/routeLayers';
 import type { RoutePath } from '../../types/geometry';
 import type { Waypoint } from '../../types/route';
-import { getObjectId } from './getObjectId';
+import { getObjectId } from '../../utils/getObjectId';
 
 /** Returns the sources of the direction arrows along arrowPath and of the waypoint dots. */
 export function usePointSources(

@@ -46,10 +46,12 @@ export function useRouteCamera(options: RouteCameraOptions): RouteCamera {
     [top, right, bottom, left, cardsHeight],
   );
   const routeCamera = useMemo(
-    () => computeFitCamera(bounds, listPinBoxes(waypoints), size, padding),
+    () => computeFitCamera(bounds, listPinBoxes(waypoints, bounds), size, padding),
     [bounds, waypoints, size, padding],
   );
-  const fittedCamera = focus ? computeFitCamera(focus, [], size, padding) : routeCamera;
+  const fittedCamera = focus
+    ? computeFitCamera(focus, listPinBoxes(waypoints, focus), size, padding)
+    : routeCamera;
 
   const [targetCamera, setTargetCamera] = useState(fittedCamera);
   const [reportedCamera, setReportedCamera] = useState<MapCamera | null>(null);

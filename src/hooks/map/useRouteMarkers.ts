@@ -10,7 +10,7 @@ import type { Viewport } from '../../map/mercator';
 import { placeWaypoints } from '../../map/waypointPlacement';
 import type { RoutePath } from '../../types/geometry';
 import type { Waypoint } from '../../types/route';
-import { getObjectId } from './getObjectId';
+import { getObjectId } from '../../utils/getObjectId';
 import { useDraggedMarkers } from './useDraggedMarkers';
 
 export interface MarkerOptions {

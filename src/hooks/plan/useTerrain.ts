@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { findClimbs, type Climb } from '../../planning/findClimbs';
 import { resampleProfile, type ResampledSpan } from '../../planning/resampleProfile';
 import type { RoutePath } from '../../types/geometry';
-import { getObjectId } from '../map/getObjectId';
+import { getObjectId } from '../../utils/getObjectId';
 
 interface Terrain {
   profile: ResampledSpan[];

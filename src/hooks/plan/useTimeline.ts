@@ -1,7 +1,7 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { buildTimeline, type Timeline } from '../../planning/timeline';
 import type { RouteDetail } from '../../types/route';
-import { getObjectId } from '../map/getObjectId';
+import { getObjectId } from '../../utils/getObjectId';
 import { usePace } from './usePace';
 import { useTerrain } from './useTerrain';
 

@@ -3,8 +3,7 @@ import { computeBounds } from '../../geometry/computeBounds';
 import type { Bounds, IndexRange, PointColumns } from '../../types/geometry';
 import type { RouteDetail, Waypoint } from '../../types/route';
 
-/** A part of the route that the user picked from a list in the route sheet. */
-export interface MapTarget {
+export interface TargetGeometry {
   /** The lines to fit the map to. */
   lines?: PointColumns[];
   /** The part of the path to highlight on the map and the profile. */
@@ -12,12 +11,18 @@ export interface MapTarget {
   waypoint?: Waypoint;
 }
 
+/** A part of the route that the user picked from a list, with the text of its row. */
+export interface MapTarget extends TargetGeometry {
+  title: string;
+  subtitle: string;
+}
+
 interface MapSelection extends MapTarget {
   bounds: Bounds;
   editVersion: number;
 }
 
-interface MapSelectionState {
+export interface MapSelectionState {
   selection: MapSelection | null;
   selectTarget: (target: MapTarget) => Promise<void>;
   clearSelection: () => void;

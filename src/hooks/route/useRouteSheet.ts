@@ -3,57 +3,56 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayoutSize } from '../useLayoutSize';
 import { useSidePanelWidth } from '../useSidePanelWidth';
+import {
+  computeSheetLayout,
+  type SheetLayout,
+  type SheetLevel,
+  type SheetSection,
+} from './computeSheetLayout';
 
-export const SHEET_LEVELS = ['summary', 'profile', 'full'] as const;
-export type SheetLevel = (typeof SHEET_LEVELS)[number];
-
-export const SHEET_HANDLE_HEIGHT = 24;
-/** Below the full level, the sheet leaves this much of the map visible. */
-const MIN_MAP_HEIGHT = 64;
-
-type LayoutHandler = (event: LayoutChangeEvent) => void;
+/** Used until the sections are measured. */
+const ESTIMATED_SECTION_HEIGHTS = { stats: 102, weather: 0, planLink: 56, profile: 220, plan: 0 };
 
 export interface RouteSheetState {
   level: SheetLevel;
   setLevel: (level: SheetLevel) => void;
-  heights: Record<SheetLevel, number>;
+  layout: SheetLayout;
+  sectionHeights: Record<SheetSection, number>;
   /** The height of the map that the sheet covers. At the full level it stays as at the profile. */
   mapInset: number;
-  /** The scroll offset at which the plan begins. */
-  planOffset: number;
+  isMapCovered: boolean;
+  /** null when the route sheet is a bottom sheet. */
   sidePanelWidth: number | null;
-  handleContainerLayout: LayoutHandler;
-  handleSummaryLayout: LayoutHandler;
-  handleProfileLayout: LayoutHandler;
+  handleContainerLayout: (event: LayoutChangeEvent) => void;
+  handleSectionLayout: (section: SheetSection, event: LayoutChangeEvent) => void;
 }
 
-/** Tracks the route sheet's level and derives each level's height from the measured content. */
+/** Tracks the route sheet's level and derives each level's layout from the measured sections. */
 export function useRouteSheet(): RouteSheetState {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useSafeAreaInsets().bottom;
   const sidePanelWidth = useSidePanelWidth();
   const [level, setLevel] = useState<SheetLevel>('summary');
-  const [container, handleContainerLayout] = useLayoutSize(useWindowDimensions());
-  const [summary, handleSummaryLayout] = useLayoutSize({ width: 0, height: 150 });
-  const [profile, handleProfileLayout] = useLayoutSize({ width: 0, height: 220 });
+  const [{ height: containerHeight }, handleContainerLayout] = useLayoutSize(useWindowDimensions());
+  const [sectionHeights, setSectionHeights] = useState(ESTIMATED_SECTION_HEIGHTS);
+  const layout = computeSheetLayout({ containerHeight, bottomInset, sectionHeights });
 
-  const maxHeight = Math.max(container.height - MIN_MAP_HEIGHT, SHEET_HANDLE_HEIGHT);
-  const summaryHeight = SHEET_HANDLE_HEIGHT + summary.height + insets.bottom;
-  // The levels must differ in height, even when both are cut to the maximum.
-  const heights = {
-    summary: Math.min(summaryHeight, maxHeight - 1),
-    profile: Math.min(summaryHeight + profile.height, maxHeight),
-    full: Math.max(container.height, maxHeight + 1),
-  };
+  function handleSectionLayout(section: SheetSection, { nativeEvent }: LayoutChangeEvent): void {
+    const { width, height } = nativeEvent.layout;
+    // Every view of a hidden screen has the width 0.
+    if (width > 0) {
+      setSectionHeights(heights => ({ ...heights, [section]: height }));
+    }
+  }
 
   return {
     level,
     setLevel,
-    heights,
-    mapInset: sidePanelWidth ? insets.bottom : heights[level === 'summary' ? 'summary' : 'profile'],
-    planOffset: summary.height + profile.height,
+    layout,
+    sectionHeights,
+    mapInset: sidePanelWidth ? bottomInset : layout[level === 'full' ? 'profile' : level].height,
+    isMapCovered: !sidePanelWidth && level === 'full',
     sidePanelWidth,
     handleContainerLayout,
-    handleSummaryLayout,
-    handleProfileLayout,
+    handleSectionLayout,
   };
 }

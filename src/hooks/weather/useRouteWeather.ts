@@ -20,7 +20,6 @@ export interface RouteWeatherState {
   /** When the oldest sample was fetched. */
   updatedMs: number;
   isFetching: boolean;
-  isConnected: boolean;
   hasCacheWriteFailed: boolean;
   setIsOn: (isOn: boolean) => void;
   retry: () => void;
@@ -62,7 +61,6 @@ export function useRouteWeather(
     samples,
     updatedMs: min(samples, sample => Date.parse(sample.fetchedAt)) ?? nowMs,
     isFetching,
-    isConnected,
     hasCacheWriteFailed: weather?.hasCacheWriteFailed ?? false,
     setIsOn,
     retry: () => refetch({ cancelRefetch: false }),

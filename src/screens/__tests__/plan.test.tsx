@@ -166,7 +166,7 @@ describe('the itinerary', () => {
     await pressControl(/^Hut, /);
     await waitFor(() => expect(getMapProps().targetCamera.zoom).toBe(14));
     await panMap({ center: { lat: 40, lon: 0 }, zoom: 5 });
-    await openPlan();
+    await pressControl('Back to the list');
     const previousCamera = getMapProps().targetCamera;
     await pressControl(/^Hut, /);
     await waitFor(() => expect(getMapProps().targetCamera).not.toBe(previousCamera));

@@ -96,25 +96,25 @@ describe('a list of 300 stages', () => {
   });
 
   it('mounts only the rows in view of the full list', async () => {
-    await pressControl('Show all 300 stages');
+    await pressControl('Show 295 more');
     await screen.findByText('Stage 8');
     expect(getGroupRows().length).toBeLessThan(30);
   });
 
   it('finds a stage by its number', async () => {
-    await pressControl('Show all 300 stages');
+    await pressControl('Show 295 more');
     await fillField('Search stages', '287');
     await expectGroupRows(['Stage 287']);
   });
 
   it('says when no stage matches the search', async () => {
-    await pressControl('Show all 300 stages');
+    await pressControl('Show 295 more');
     await fillField('Search stages', 'glacier');
     expect(await screen.findByText('No matching stages')).toBeOnTheScreen();
   });
 
   it('closes the full list and fits the map to the pressed stage', async () => {
-    await pressControl('Show all 300 stages');
+    await pressControl('Show 295 more');
     await pressControl(/^Stage 8,/);
 
     await waitFor(() => {

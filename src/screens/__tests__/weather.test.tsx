@@ -175,7 +175,9 @@ describe('with a start time', () => {
     await renderHillRun();
     await openPlan();
     await chooseStart('Hour 14');
-    expect((await showForecast())[10]).toHaveTextContent(/Finish.*15:10.*13°.*Headwind/);
+    await pressControl('Turn on');
+    const tiles = await screen.findAllByRole('listitem');
+    expect(tiles[10]).toHaveTextContent(/Finish.*15:10.*13°.*Headwind/);
   });
 
   it('names the worst weather with its place and time', async () => {

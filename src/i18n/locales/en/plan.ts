@@ -4,6 +4,7 @@ export const plan = {
   estimating: 'Estimating the time…',
   browseWaypoints: 'Browse waypoints',
   showOnMap: 'Shows it on the map',
+  showMore: 'Show {{total}} more',
   activity: 'Activity',
   activities: {
     hiking: 'Hiking',
@@ -41,7 +42,6 @@ export const plan = {
     summary: '{{length}} at {{grade}}%',
     details: 'From {{start}} · {{height}} up',
     category: 'CAT {{category}}',
-    showAll: 'Show all {{total}} climbs',
     noneTitle: 'No climbs',
     noneMessage: 'Nothing rises at {{grade}}% or more for {{length}}.',
   },
@@ -50,10 +50,8 @@ export const plan = {
     offRoute: 'Off the route',
     waypoints: 'Waypoints',
     search: 'Search waypoints',
-    showMore: 'Show {{total}} more',
     noMatchTitle: 'No waypoints found',
     noMatchMessage: 'Check the spelling or try a shorter name.',
-    noWaypointsTitle: 'No waypoints yet',
-    noWaypointsMessage: 'Press and hold the map to add one.',
+    addHint: 'Or press and hold the map',
   },
 };

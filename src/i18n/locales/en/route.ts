@@ -2,7 +2,7 @@ export const route = {
   menu: 'Route menu',
   mapStyle: 'Map style',
   noElevation: 'This route has no elevation data',
-  waypointsOnly: 'This route has no line. Press and hold the map to add a waypoint.',
+  waypointsOnly: 'This route has no line, only waypoints.',
   loadErrorTitle: 'Route could not be opened',
   loadErrorMessage: 'The phone’s storage did not respond. The route is still saved.',
   notFoundTitle: 'Route not found',
@@ -26,6 +26,11 @@ export const route = {
     summary: 'Show the map',
     profile: 'Show the elevation profile',
     full: 'Show all details',
+  },
+  selection: {
+    announcement: '{{title}} is shown on the map',
+    showList: 'Back to the list',
+    clear: 'Clear selection',
   },
   profile: {
     label: 'Elevation profile',

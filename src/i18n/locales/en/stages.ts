@@ -6,7 +6,6 @@ export const stages = {
   notInTotals: 'Not in totals',
   selectHint: 'Shows the stage on the map',
   menu: 'Options for {{name}}',
-  showAll: 'Show all {{total}} stages',
   search: 'Search stages',
   noMatchTitle: 'No matching stages',
   noMatchMessage: 'Try another name or a stage number.',

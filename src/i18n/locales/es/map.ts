@@ -2,7 +2,7 @@ import type { Translation } from '../en';
 
 export const map: Translation['map'] = {
   styles: { streets: 'Calles', topo: 'Relieve', imagery: 'Satélite', darkgray: 'Gris oscuro' },
-  endpoints: { start: 'Inicio', finish: 'Final', split: 'Punto de división' },
+  endpoints: { start: 'Inicio', finish: 'Llegada', split: 'Punto de división' },
   fitRoute: 'Ver toda la ruta',
   dataSources: 'Datos del mapa',
   scale: 'Escala: {{length}}',

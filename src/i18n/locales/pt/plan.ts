@@ -1,11 +1,12 @@
 import type { Translation } from '../en';
 
 export const plan: Translation['plan'] = {
-  open: 'Plano',
+  open: 'Planejar',
   estimate: 'Cerca de {{duration}}',
   estimating: 'Calculando o tempo…',
-  browseWaypoints: 'Ver os pontos',
+  browseWaypoints: 'Ver os waypoints',
   showOnMap: 'Mostra no mapa',
+  showMore: 'Ver mais {{total}}',
   activity: 'Atividade',
   activities: {
     hiking: 'A pé',
@@ -23,8 +24,8 @@ export const plan: Translation['plan'] = {
   sunset: 'Pôr do sol',
   noSunset: 'Não há',
   daylight: {
-    afterSunset: 'Você chega depois de escurecer. Saia antes ou leve uma lanterna.',
-    beforeSunrise: 'Você chega antes de o sol nascer. Leve uma lanterna.',
+    afterSunset: 'Você vai chegar no escuro. Saia mais cedo ou leve uma lanterna.',
+    beforeSunrise: 'Você vai chegar antes do amanhecer. Leve uma lanterna.',
     polarNight: 'Noite polar: o sol não nasce nesse dia. Leve uma lanterna.',
     polarDay: 'Sol da meia-noite: o sol não se põe nesse dia',
   },
@@ -43,19 +44,16 @@ export const plan: Translation['plan'] = {
     summary: '{{length}} a {{grade}}%',
     details: 'Após {{start}} · sobe {{height}}',
     category: 'CAT {{category}}',
-    showAll: 'Ver as {{total}} subidas',
     noneTitle: 'Sem subidas',
     noneMessage: 'Nenhum trecho sobe a {{grade}}% ou mais por {{length}}.',
   },
   itinerary: {
     alongRoute: 'Ao longo da rota',
     offRoute: 'Fora da rota',
-    waypoints: 'Pontos de interesse',
-    search: 'Buscar pontos',
-    showMore: 'Ver mais {{total}}',
-    noMatchTitle: 'Nenhum ponto encontrado',
+    waypoints: 'Waypoints',
+    search: 'Buscar waypoints',
+    noMatchTitle: 'Nenhum waypoint encontrado',
     noMatchMessage: 'Confira a grafia ou tente um nome mais curto.',
-    noWaypointsTitle: 'Ainda não há pontos',
-    noWaypointsMessage: 'Toque e segure no mapa para adicionar um.',
+    addHint: 'Ou toque e segure no mapa',
   },
 };

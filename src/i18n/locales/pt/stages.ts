@@ -8,7 +8,6 @@ export const stages: Translation['stages'] = {
   notInTotals: 'Fora do total',
   selectHint: 'Mostra a etapa no mapa',
   menu: 'Opções de {{name}}',
-  showAll: 'Ver as {{total}} etapas',
   search: 'Buscar etapas',
   noMatchTitle: 'Nenhuma etapa encontrada',
   noMatchMessage: 'Tente outro nome ou o número de uma etapa.',
@@ -26,7 +25,7 @@ export const stages: Translation['stages'] = {
   savedAsRoute: 'Etapa salva como nova rota',
   delete: 'Excluir etapa',
   deleteTitle: 'Excluir esta etapa?',
-  deleteMessage: '“{{name}}” será removida da rota. Os pontos de interesse são mantidos.',
+  deleteMessage: '“{{name}}” será removida da rota. Os waypoints serão mantidos.',
   deleteOnlyIncludedMessage:
     '“{{name}}” será removida da rota. Como é a única etapa no total, o restante da rota passará a contar.',
   deleted: 'Etapa excluída',
