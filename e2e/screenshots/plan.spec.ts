@@ -1,6 +1,6 @@
-import { buildGpxFixture } from '../../test/fixtures/buildGpxFixture';
-import { openSampleRoute, pickFiles, tapControl } from '../support/appActions';
+import { openSampleRoute, tapControl } from '../support/appActions';
 import { captureScreenshots } from '../support/captureScreenshots';
+import { openGeneratedRoute } from '../support/mapActions';
 import { chooseStartHour, openPlan, setClockToSummerMorning } from '../support/planActions';
 import { expect, test } from '../support/test';
 
@@ -37,9 +37,7 @@ test('list of a route with only waypoints', async ({ page }) => {
     name: `${['Hütte', 'Spring', 'Camp'][index % 3]} ${index + 1}`,
     sym: ['Lodge', 'Drinking Water', 'Campground'][index % 3],
   }));
-  const buffer = Buffer.from(buildGpxFixture({ name: 'Huts and springs', waypoints }));
-  await page.goto('/?samples=none');
-  await pickFiles(page, { name: 'huts.gpx', mimeType: 'application/gpx+xml', buffer });
+  await openGeneratedRoute(page, { name: 'Huts and springs', waypoints });
   await tapControl(page, 'Browse waypoints');
   await captureScreenshots(page, 'plan-waypoints-only');
   await tapControl(page, 'Search waypoints');
@@ -47,4 +45,7 @@ test('list of a route with only waypoints', async ({ page }) => {
   await captureScreenshots(page, 'plan-search');
   await page.getByRole('searchbox', { name: 'Search waypoints' }).fill('lake');
   await captureScreenshots(page, 'plan-search-empty');
+  await page.getByRole('searchbox', { name: 'Search waypoints' }).fill('hutte 202');
+  await tapControl(page, /^Hütte 202/);
+  await captureScreenshots(page, 'plan-waypoint-selected');
 });

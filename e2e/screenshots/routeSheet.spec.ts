@@ -1,7 +1,7 @@
-import { buildGpxFixture } from '../../test/fixtures/buildGpxFixture';
 import { buildNorthboundPoints } from '../../test/fixtures/buildSegments';
-import { openSampleRoute, pickFiles, tapControl } from '../support/appActions';
+import { openSampleRoute, tapControl } from '../support/appActions';
 import { captureScreenshots } from '../support/captureScreenshots';
+import { openGeneratedRoute } from '../support/mapActions';
 import { test } from '../support/test';
 
 const ELEVATIONS_BY_STATE = {
@@ -30,9 +30,10 @@ test('route without elevation', async ({ page }) => {
 
 for (const [state, elevations] of Object.entries(ELEVATIONS_BY_STATE)) {
   test(state, async ({ page }) => {
-    const gpx = buildGpxFixture({ tracks: [buildNorthboundPoints(elevations, 100, 20_000)] });
-    await page.goto('/?samples=none');
-    await pickFiles(page, { name: 'Northbound.gpx', mimeType: '', buffer: Buffer.from(gpx) });
+    await openGeneratedRoute(page, {
+      name: 'Northbound',
+      tracks: [buildNorthboundPoints(elevations, 100, 20_000)],
+    });
     await tapControl(page, 'Show the elevation profile');
     await captureScreenshots(page, state);
   });

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { buildGpxFixture } from '../../test/fixtures/buildGpxFixture';
 import { buildNorthboundPoints } from '../../test/fixtures/buildSegments';
-import { openSampleRoute, pickFiles, tapControl, waitForMapIdle } from '../support/appActions';
+import { openSampleRoute, tapControl } from '../support/appActions';
 import { captureScreenshots, doubleTextSize } from '../support/captureScreenshots';
+import { openGeneratedRoute } from '../support/mapActions';
 import { expect, test } from '../support/test';
 
 const LONGEST_NAME =
@@ -18,16 +18,6 @@ async function showGroups(page: Page) {
   await tapControl(page, /^Plan/);
   await page.getByRole('button', { name: 'Show the map' }).tap({ trial: true });
   await scrollToGroups(page);
-}
-
-async function importGpx(page: Page, gpxText: string) {
-  await page.goto('/?samples=none');
-  await pickFiles(page, {
-    name: 'route.gpx',
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(gpxText),
-  });
-  await waitForMapIdle(page);
 }
 
 test('the stages of a hut tour', async ({ page }) => {
@@ -68,10 +58,11 @@ test('the actions of a stage', async ({ page }) => {
 test('planned routes inside and outside the totals', async ({ page }) => {
   const ascent = buildNorthboundPoints([900, 1100, 1400], 2000);
   const descent = buildNorthboundPoints([1400, 1450, 1000], 1500, 4000);
-  await importGpx(
-    page,
-    buildGpxFixture({ name: 'Ridge day', routes: [ascent, descent], tracks: [ascent] }),
-  );
+  await openGeneratedRoute(page, {
+    name: 'Ridge day',
+    routes: [ascent, descent],
+    tracks: [ascent],
+  });
   await showGroups(page);
   await captureScreenshots(page, 'stages-planned');
 });
@@ -80,7 +71,7 @@ test('hundreds of stages', async ({ page }) => {
   const tracks = Array.from({ length: 300 }, (_, index) =>
     buildNorthboundPoints([500, 600 + index, 500], 2000, index * 4000),
   );
-  await importGpx(page, buildGpxFixture({ name: 'Long trail', tracks }));
+  await openGeneratedRoute(page, { name: 'Long trail', tracks });
   await showGroups(page);
   await captureScreenshots(page, 'stages-many');
 

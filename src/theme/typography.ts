@@ -28,5 +28,5 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 export const MAX_FONT_SCALE = 2;
 /** Headings stop growing at the size that body text can reach, as in the system's own apps. */
 export const MAX_FONT_SIZE = 32;
-/** Text on the map grows less than other text, so that it leaves the route visible. */
+/** Text on the map and the profile grows less, so that it leaves the route visible. */
 export const MAX_MAP_FONT_SCALE = 1.3;

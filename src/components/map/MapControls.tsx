@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useMapFontScale } from '../../hooks/map/useMapFontScale';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { LineColoring } from '../../map/LineColoring';
 import type { EdgePadding, MapCamera } from '../../map/MapViewProps';
@@ -18,12 +19,14 @@ import { SlopeLegend } from './SlopeLegend';
 
 const CARD_HEIGHT = 28;
 const CARD_GAP = 4;
+const SLOPE_CARD_WIDTH = 312;
 /** The height that each legend or notice takes from the top of the map. */
 export const CARD_ROW_HEIGHT = CARD_HEIGHT + CARD_GAP;
 
 interface MapControlsProps {
   styleId: MapStyleId;
-  lineColoring: LineColoring;
+  /** 'plain' shows no legend. */
+  legend: LineColoring;
   stats: RouteStats;
   camera: MapCamera;
   insets: EdgePadding;
@@ -35,7 +38,7 @@ interface MapControlsProps {
 /** Everything that floats inside the part of the map that insets leave uncovered. */
 export function MapControls({
   styleId,
-  lineColoring,
+  legend,
   stats,
   camera,
   insets,
@@ -45,18 +48,19 @@ export function MapControls({
 }: MapControlsProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const fontScale = useMapFontScale();
   useAnnouncement(isDrawing ? t('map.drawingRoute') : null);
   useAnnouncement(hasTileError ? t('map.tilesUnavailable') : null);
 
   return (
     <View style={[styles.controls, insets]}>
       <View style={styles.top}>
-        {lineColoring === 'slope' && (
-          <View style={[styles.card, styles.slopeCard]}>
+        {legend === 'slope' && (
+          <View style={[styles.card, { width: SLOPE_CARD_WIDTH * fontScale }]}>
             <SlopeLegend />
           </View>
         )}
-        {lineColoring === 'elevation' && (
+        {legend === 'elevation' && (
           <View style={styles.card}>
             <ElevationLegend stats={stats} />
           </View>
@@ -102,7 +106,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
-  slopeCard: { width: 312 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   statusText: { flexShrink: 1 },
   captions: {

@@ -26,6 +26,7 @@ interface RouteMapProps extends LineOptions, MarkerOptions {
   insets?: Partial<EdgePadding>;
   showsWaypoints?: boolean;
   showsArrows?: boolean;
+  showsLegend?: boolean;
   cursor?: SharedValue<Coordinate | null>;
   /** The camera fits these bounds in place of the route's, whenever their values change. */
   focus?: Bounds | null;
@@ -38,6 +39,7 @@ interface RouteMapProps extends LineOptions, MarkerOptions {
 export function RouteMap(props: RouteMapProps): ReactElement {
   const { styleId, lineColoring = 'plain', showsWaypoints = true, showsArrows = true } = props;
   const { cursor, focus = null, onFitRoute, onWaypointPress, onPress, onLongPress } = props;
+  const legend = props.showsLegend ? lineColoring : 'plain';
   const { route, path } = props.detail;
   const { top = 0, right = 0, bottom = 0, left = 0 } = props.insets ?? {};
   const insets = { top, right, bottom, left };
@@ -47,7 +49,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const { units } = useSettings();
   const isMotionReduced = useReducedMotion();
   const { hasTileError, handleTileError, clearTileError } = useTileError(styleId);
-  const cardCount = [lineColoring !== 'plain', hasTileError].filter(Boolean).length;
+  const cardCount = [legend !== 'plain', hasTileError].filter(Boolean).length;
   const cardsHeight = cardCount * CARD_ROW_HEIGHT;
   const [size, handleLayout] = useLayoutSize(useWindowDimensions());
   const { camera, targetCamera, fitRoute, handleGestureStart, handleCameraChange } = useRouteCamera(
@@ -90,7 +92,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
       />
       <MapControls
         styleId={styleId}
-        lineColoring={lineColoring}
+        legend={legend}
         stats={route.stats}
         camera={camera}
         insets={insets}

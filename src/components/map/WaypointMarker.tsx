@@ -7,7 +7,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MARKER_COLORS } from '../../theme/mapColors';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { Icon } from '../common/Icon';
-import { MapText } from './MapText';
+import { Text } from '../common/Text';
 
 const PIN_PATH = 'M16 38.5L6.1 25.9A14 14 0 1 1 25.9 25.9Z';
 const PIN_SCALES = { default: 1, selected: 1.2, editing: 1.45 };
@@ -35,9 +35,10 @@ export function WaypointMarker({
     <View accessible role="img" aria-label={label} style={styles.marker} {...accessibilityProps}>
       {label !== undefined && (
         <View style={styles.label}>
-          <MapText variant="captionStrong" numberOfLines={1}>
+          {/* placeWaypoints and the camera assume the default text size. */}
+          <Text variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1}>
             {label}
-          </MapText>
+          </Text>
         </View>
       )}
       <View>

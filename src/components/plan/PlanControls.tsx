@@ -62,6 +62,6 @@ export function PlanControls({ detail, plan }: Omit<PlanProps, 'weather'>): Reac
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  controls: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 4 },
   activities: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 2 },
 });

@@ -1,6 +1,5 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatter } from '../../context/SettingsContext';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 
@@ -28,7 +27,6 @@ export function TruncatedCard<Item>({
   children,
 }: TruncatedCardProps<Item>): ReactElement {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatter();
   const hiddenRowCount = items.length - previewRowCount;
   const isTruncated = hiddenRowCount >= MIN_HIDDEN_ROW_COUNT;
   return (
@@ -40,7 +38,7 @@ export function TruncatedCard<Item>({
       {isTruncated && (
         <Button
           variant="text"
-          label={t('plan.showMore', { total: formatNumber(hiddenRowCount) })}
+          label={t('plan.showMore', { total: hiddenRowCount })}
           onPress={onShowMore}
         />
       )}

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
+import { useMapFontScale } from '../../hooks/map/useMapFontScale';
 import type { Coordinate, IndexRange } from '../../types/geometry';
 import type { RouteDetail } from '../../types/route';
 import { Notice } from '../common/Notice';
@@ -26,7 +27,7 @@ export function ElevationProfile({
   isInView,
 }: ElevationProfileProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useMapFontScale();
   if (!detail.route.stats.hasElevation) {
     return <Notice icon="mdi:image-filter-hdr-outline" text={t('route.noElevation')} />;
   }

@@ -1,10 +1,8 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../common/Text';
+import { MapText } from '../map/MapText';
 import type { Plot } from './createPlot';
 
-/** Larger labels would collide. The cursor and the statistics give the values at full size. */
-export const MAX_AXIS_FONT_SCALE = 1.25;
 const LABEL_BOX_SIZE = 96;
 
 interface ProfileAxesProps {
@@ -22,7 +20,7 @@ export const ProfileAxes = memo(function ProfileAxes({
       {hasElevationAxis &&
         plot.elevationTicks.map(({ position, label }) => (
           <View key={label} style={[styles.elevationLabel, { top: position }]}>
-            <AxisLabel label={label} />
+            <MapText color="onSurfaceVariant">{label}</MapText>
           </View>
         ))}
       {plot.distanceTicks.map(({ position, label }) => (
@@ -30,20 +28,12 @@ export const ProfileAxes = memo(function ProfileAxes({
           key={label}
           style={[styles.distanceLabel, { left: Math.min(position, plot.width - 16) }]}
         >
-          <AxisLabel label={label} />
+          <MapText color="onSurfaceVariant">{label}</MapText>
         </View>
       ))}
     </View>
   );
 });
-
-function AxisLabel({ label }: { label: string }): ReactElement {
-  return (
-    <Text variant="caption" color="onSurfaceVariant" maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}>
-      {label}
-    </Text>
-  );
-}
 
 const styles = StyleSheet.create({
   axes: { position: 'absolute', inset: 0, pointerEvents: 'none' },

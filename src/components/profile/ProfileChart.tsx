@@ -1,6 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../context/SettingsContext';
+import { useMapFontScale } from '../../hooks/map/useMapFontScale';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII } from '../../theme/metrics';
@@ -9,7 +10,7 @@ import type { RouteDetail } from '../../types/route';
 import { clamp } from '../../utils/math';
 import { createPlot, type Plot } from './createPlot';
 import { ElevationArea } from './ElevationArea';
-import { MAX_AXIS_FONT_SCALE, ProfileAxes } from './ProfileAxes';
+import { ProfileAxes } from './ProfileAxes';
 import { SegmentGroupBoundaries } from './SegmentGroupBoundaries';
 
 const ELEVATION_AXIS_WIDTH = 42;
@@ -41,7 +42,7 @@ export function ProfileChart({
     () => createPlot(stats, width, height, formatter),
     [stats, width, height, formatter],
   );
-  const axisWidth = ELEVATION_AXIS_WIDTH * Math.min(windowSize.fontScale, MAX_AXIS_FONT_SCALE);
+  const axisWidth = ELEVATION_AXIS_WIDTH * useMapFontScale();
   const getX = (pointIndex: number): number => plot.distanceScale(detail.path.cumDist[pointIndex]);
 
   return (

@@ -10,17 +10,14 @@ import {
 import type { SharedValue } from 'react-native-reanimated';
 import { useFormatter } from '../../context/SettingsContext';
 import { samplePath, type PathSample } from '../../geometry/samplePath';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { Formatter } from '../../i18n/createFormatter';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADII } from '../../theme/metrics';
 import type { Coordinate, RoutePath } from '../../types/geometry';
 import { clamp } from '../../utils/math';
-import { Text } from '../common/Text';
+import { MapText } from '../map/MapText';
 import type { Plot } from './createPlot';
+import { ProfileReadout } from './ProfileReadout';
 
 const ACCESSIBILITY_STEP_COUNT = 20;
-const DOT_SIZE = 14;
 
 interface ProfileCursorProps {
   path: RoutePath;
@@ -31,11 +28,9 @@ interface ProfileCursorProps {
 
 /** The draggable readout over a plot. It holds its own state, so a drag renders nothing else. */
 export function ProfileCursor({ path, plot, mapCursor }: ProfileCursorProps): ReactElement {
-  const styles = useStyles();
   const formatter = useFormatter();
   const { t } = useTranslation();
   const [sample, setSample] = useState<PathSample | null>(null);
-  const [readoutSize, handleReadoutLayout] = useLayoutSize({ width: 180, height: 0 });
   useEffect(() => () => mapCursor.set(null), [mapCursor]);
 
   function moveCursor(distanceM: number): void {
@@ -66,7 +61,6 @@ export function ProfileCursor({ path, plot, mapCursor }: ProfileCursorProps): Re
   );
 
   const readout = sample ? formatSample(sample, formatter) : t('route.profile.hint');
-  const x = plot.distanceScale(sample?.distanceM ?? 0);
   return (
     <GestureDetector gesture={gesture}>
       <View
@@ -79,42 +73,20 @@ export function ProfileCursor({ path, plot, mapCursor }: ProfileCursorProps): Re
         style={StyleSheet.absoluteFill}
       >
         {sample ? (
-          <>
-            <View style={[styles.line, { left: x }]} />
-            {sample.smoothedElevationM !== null && (
-              <View
-                style={[
-                  styles.dot,
-                  { left: x, top: plot.elevationScale(sample.smoothedElevationM) },
-                ]}
-              />
-            )}
-            <View
-              onLayout={handleReadoutLayout}
-              style={[
-                styles.readout,
-                {
-                  transform: [
-                    {
-                      translateX: clamp(
-                        x - readoutSize.width / 2,
-                        0,
-                        plot.width - readoutSize.width,
-                      ),
-                    },
-                  ],
-                },
-              ]}
-            >
-              <Text variant="footnoteStrong" color="onInverseSurface" isTabular>
-                {readout}
-              </Text>
-            </View>
-          </>
+          <ProfileReadout
+            text={readout}
+            x={plot.distanceScale(sample.distanceM)}
+            y={
+              sample.smoothedElevationM === null
+                ? null
+                : plot.elevationScale(sample.smoothedElevationM)
+            }
+            plotWidth={plot.width}
+          />
         ) : (
-          <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.hint}>
+          <MapText color="onSurfaceVariant" numberOfLines={1} style={styles.hint}>
             {readout}
-          </Text>
+          </MapText>
         )}
       </View>
     </GestureDetector>
@@ -132,7 +104,7 @@ function formatSample(
   return parts.join(' · ');
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   hint: {
     position: 'absolute',
     left: 0,
@@ -141,33 +113,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
     marginBottom: 12,
     textAlign: 'center',
   },
-  line: {
-    position: 'absolute',
-    top: -12,
-    bottom: 0,
-    width: 1.5,
-    marginLeft: -0.75,
-    backgroundColor: colors.inverseSurface,
-  },
-  dot: {
-    position: 'absolute',
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    margin: -DOT_SIZE / 2,
-    borderRadius: RADII.pill,
-    borderWidth: 2,
-    borderColor: colors.onAccent,
-    backgroundColor: colors.accent,
-  },
-  readout: {
-    position: 'absolute',
-    left: 0,
-    bottom: '100%',
-    maxWidth: '100%',
-    marginBottom: 8,
-    paddingHorizontal: 10,
-    paddingVertical: 4,
-    borderRadius: 8,
-    backgroundColor: colors.inverseSurface,
-  },
-}));
+});

@@ -51,6 +51,7 @@ export function OverviewMap({
   const [openWaypoint, setOpenWaypoint] = useState<Waypoint | null>(null);
   const { hasElevation } = detail.route.stats;
   const lineColoring = hasElevation ? chosenColoring : 'plain';
+  const isSheetRaised = !sheet.sidePanelWidth && sheet.level !== 'summary';
 
   function handleLongPress(coordinate: Coordinate): void {
     haptics.playEffect('longPress');
@@ -76,6 +77,8 @@ export function OverviewMap({
         detail={detail}
         styleId={styleId}
         lineColoring={lineColoring}
+        // The profile has its own slope legend.
+        showsLegend={lineColoring !== 'slope' || !isSheetRaised}
         insets={{ top: toolbarSize.height, right: insets.right, bottom: sheet.mapInset }}
         buildMarkers={viewport => buildWeatherMarkers(weather.forecasts, viewport)}
         cursor={mapCursor}

@@ -19,8 +19,11 @@ export function RouteSheetSection({
 }: RouteSheetSectionProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const style =
-    section === 'plan' ? [styles.plan, { paddingBottom: insets.bottom + 16 }] : styles.section;
+  const style = [
+    styles.section,
+    { paddingLeft: insets.left + 16 },
+    section === 'plan' && [styles.plan, { paddingBottom: insets.bottom + 16 }],
+  ];
   return (
     <View
       onLayout={event => sheet.handleSectionLayout(section, event)}
@@ -32,11 +35,11 @@ export function RouteSheetSection({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  section: { gap: 12, paddingHorizontal: 16, paddingBottom: 12 },
+  section: { gap: 12, paddingRight: 16, paddingBottom: 12 },
   plan: {
     flexGrow: 1,
     gap: 16,
-    padding: 16,
+    paddingTop: 16,
     borderTopWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.canvas,

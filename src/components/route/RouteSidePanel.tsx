@@ -1,6 +1,5 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { computeSectionOffset, SHEET_SECTIONS } from '../../hooks/route/computeSheetLayout';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RouteSheetSection } from './RouteSheetSection';
@@ -10,13 +9,12 @@ const TOP_PADDING = 16;
 
 export function RouteSidePanel({ sheet, renderSections }: SheetContainerProps): ReactElement {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const scrollView = useRef<ScrollView>(null);
   const planOffset = TOP_PADDING + computeSectionOffset('plan', sheet.sectionHeights);
   const sections = renderSections(() => scrollView.current?.scrollTo({ y: planOffset }));
 
   return (
-    <View style={[styles.panel, { width: sheet.sidePanelWidth, paddingLeft: insets.left }]}>
+    <View style={[styles.panel, { width: sheet.sidePanelWidth }]}>
       <ScrollView
         ref={scrollView}
         contentContainerStyle={styles.content}

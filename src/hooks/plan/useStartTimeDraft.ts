@@ -10,7 +10,7 @@ import {
 } from '../../planning/startTime';
 import type { RoutePlan } from './useRoutePlan';
 
-interface StartTimeDraft {
+export interface StartTimeDraft {
   /** Always in the future. */
   startMs: number;
   localTime: LocalTime;

@@ -14,7 +14,7 @@ const PREFERRED_MAP_HEIGHT = 240;
 const MIN_MAP_HEIGHT = 64;
 const MIN_LEVEL_DISTANCE = 24;
 
-export interface SheetMeasurements {
+interface SheetMeasurements {
   containerHeight: number;
   bottomInset: number;
   /** An empty section has the height 0. */
@@ -55,11 +55,17 @@ export function computeSheetLayout({
 
   const maxHeight = containerHeight - MIN_MAP_HEIGHT;
   const summary = fitLevel(
-    sectionHeights.weather > 0 ? ['weather', 'planLink', 'stats'] : ['stats', 'planLink'],
+    sectionHeights.weather > 0
+      ? ['weather', 'planLink', 'stats']
+      : ['stats', 'weather', 'planLink'],
     SHEET_HANDLE_HEIGHT,
     maxHeight - MIN_LEVEL_DISTANCE,
   );
   const profile = fitLevel(['profile', 'stats'], summary.height + MIN_LEVEL_DISTANCE, maxHeight);
+  // A tall summary leaves spare height at the profile level.
+  if (measureLevel([...profile.visibleSections, 'planLink']) <= profile.height) {
+    profile.visibleSections = [...profile.visibleSections, 'planLink'];
+  }
   const fullHeight = Math.max(containerHeight, profile.height + MIN_LEVEL_DISTANCE);
   return { summary, profile, full: { height: fullHeight, visibleSections: SHEET_SECTIONS } };
 }

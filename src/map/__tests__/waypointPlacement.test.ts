@@ -1,6 +1,6 @@
 import { buildWaypoint } from '../../../test/fixtures/buildSegments';
 import type { Waypoint } from '../../types/route';
-import { findPressedWaypoint, placeWaypoints } from '../waypointPlacement';
+import { findPressedWaypoint, listPinBoxes, placeWaypoints } from '../waypointPlacement';
 
 const VIEWPORT = { center: { lat: 0, lon: 0 }, zoom: 10, width: 1000, height: 1000 };
 const DEGREES_PER_POINT = 360 / 512 / 2 ** 10;
@@ -62,6 +62,18 @@ describe('placeWaypoints', () => {
 
   it('places no pin outside the view when there are many waypoints', async () => {
     expect(await getLabelStates([...buildGrid(5000), buildPin('Hut', 0)])).toEqual([['Hut', true]]);
+  });
+});
+
+describe('listPinBoxes', () => {
+  const bounds = { minLat: 0, maxLat: 0, minLon: 179, maxLon: 181 };
+
+  it('includes a pin just outside the bounds, across the antimeridian', () => {
+    expect(listPinBoxes([buildWaypoint({ lat: 0.1, lon: -178.9 })], bounds)).toHaveLength(1);
+  });
+
+  it('omits a pin far outside the bounds', () => {
+    expect(listPinBoxes([buildWaypoint({ lat: 0, lon: 178 })], bounds)).toEqual([]);
   });
 });
 

@@ -69,6 +69,12 @@ describe('the forecast', () => {
     await waitFor(() => expect(countWeatherMarkers()).toBe(0));
   });
 
+  it('appears when Weather is turned on above the profile', async () => {
+    await renderHillRun();
+    await pressControl('Show the elevation profile');
+    expect(await showForecast()).toHaveLength(11);
+  });
+
   it('links to the provider', async () => {
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(undefined);
     await renderHillRun();

@@ -4,7 +4,7 @@ export const plan = {
   estimating: 'Estimating the time…',
   browseWaypoints: 'Browse waypoints',
   showOnMap: 'Shows it on the map',
-  showMore: 'Show {{total}} more',
+  showMore: 'Show {{total, number}} more',
   activity: 'Activity',
   activities: {
     hiking: 'Hiking',

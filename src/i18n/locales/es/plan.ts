@@ -6,7 +6,7 @@ export const plan: Translation['plan'] = {
   estimating: 'Calculando la duración…',
   browseWaypoints: 'Ver los waypoints',
   showOnMap: 'Lo muestra en el mapa',
-  showMore: 'Ver {{total}} más',
+  showMore: 'Ver {{total, number}} más',
   activity: 'Actividad',
   activities: {
     hiking: 'A pie',

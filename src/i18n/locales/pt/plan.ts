@@ -6,7 +6,7 @@ export const plan: Translation['plan'] = {
   estimating: 'Calculando o tempo…',
   browseWaypoints: 'Ver os waypoints',
   showOnMap: 'Mostra no mapa',
-  showMore: 'Ver mais {{total}}',
+  showMore: 'Ver mais {{total, number}}',
   activity: 'Atividade',
   activities: {
     hiking: 'A pé',
