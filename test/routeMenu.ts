@@ -6,8 +6,7 @@ export async function chooseMenuItem(name: string) {
   await pressControl(name);
 }
 
-/** Waits until the editor screen has closed. */
-export async function expectRouteMap() {
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Apply' })).toBeNull());
+export async function expectEditorClosed() {
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull());
   expect(await screen.findByRole('button', { name: 'Route menu' })).toBeOnTheScreen();
 }

@@ -3,7 +3,17 @@ import { installBackButton } from '../standIns/installBackButton';
 
 // The Escape key acts as Android's back button, which react-native-web does not support.
 const pressBackButton = installBackButton();
-addEventListener('keydown', ({ key }) => key === 'Escape' && pressBackButton(), { capture: true });
+addEventListener(
+  'keydown',
+  ({ key }) => {
+    // React Navigation's browser build does not listen to the button, so the app bar's is pressed.
+    if (key === 'Escape' && !pressBackButton()) {
+      const buttons = document.querySelectorAll<HTMLElement>('[data-testid="back-button"]');
+      [...buttons].at(-1)?.click();
+    }
+  },
+  { capture: true },
+);
 
 // A mouse drag ends in a click, whereas a phone cancels the press.
 const MAX_CLICK_TRAVEL = 10;
@@ -34,5 +44,7 @@ addEventListener(
   { capture: true },
 );
 
-// react-native-web lacks this method. No keyboard covers an input in the preview.
-Object.assign(TextInput.State, { currentlyFocusedInput: () => null });
+// react-native-web lacks this method.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
+});

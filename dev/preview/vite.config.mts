@@ -1,4 +1,5 @@
 import { transformAsync } from '@babel/core';
+import { resolve } from 'node:path';
 import { defineConfig, type Plugin } from 'vite';
 
 /** The libraries' own browser builds come first. The app has no `.web` file. */
@@ -26,9 +27,17 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** Outside its root Vite watches single files, and loses each one that a checkout replaces. */
+const watchSourcePlugin: Plugin = {
+  name: 'watch-source',
+  configureServer({ watcher }) {
+    watcher.add(resolve(import.meta.dirname, '../../src'));
+  },
+};
+
 export default defineConfig({
   root: import.meta.dirname,
-  plugins: [workletsPlugin],
+  plugins: [workletsPlugin, watchSourcePlugin],
   define: { __DEV__: 'true', global: 'globalThis', 'process.env.JEST_WORKER_ID': 'undefined' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions: EXTENSIONS },
   optimizeDeps: {

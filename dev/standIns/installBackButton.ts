@@ -4,9 +4,9 @@ type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
 /**
  * Gives BackHandler the behaviour that it has on Android, in the preview and in Jest.
- * Returns the function that presses the button.
+ * Returns the function that presses the button and returns whether a listener took the press.
  */
-export function installBackButton(): () => void {
+export function installBackButton(): () => boolean {
   let listeners: BackListener[] = [];
   BackHandler.addEventListener = (_, listener) => {
     listeners = [listener, ...listeners];
@@ -16,7 +16,6 @@ export function installBackButton(): () => void {
       },
     };
   };
-  return () => {
+  return () =>
     listeners.some(listener => listener({ type: 'hardwareBackPress', timeStamp: Date.now() }));
-  };
 }

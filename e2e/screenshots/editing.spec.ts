@@ -1,20 +1,9 @@
-import type { Page } from '@playwright/test';
-import { buildGpxFixture } from '../../test/fixtures/buildGpxFixture';
-import { openSampleRoute, pickFiles, tapControl } from '../support/appActions';
+import { openSampleRoute, tapControl } from '../support/appActions';
 import { captureScreenshots, doubleTextSize } from '../support/captureScreenshots';
 import { getHandle, openLineEditor } from '../support/lineEditor';
+import { openGeneratedRoute } from '../support/mapActions';
 import { test } from '../support/test';
 import { dragByTouch } from '../support/touch';
-
-async function openImportedRouteMenu(page: Page, fileName: string, content: string) {
-  await page.goto('/?samples=none');
-  await pickFiles(page, {
-    name: fileName,
-    mimeType: 'application/gpx+xml',
-    buffer: Buffer.from(content),
-  });
-  await tapControl(page, 'Route menu');
-}
 
 test('route menu', async ({ page }) => {
   await openSampleRoute(page, 'Nordkette ridge loop');
@@ -59,22 +48,16 @@ test('trim of an out-and-back route with an excluded segment', async ({ page }) 
     lon: 11.38 + step / 100,
     ele: 700 + step * 90,
   }));
-  await openImportedRouteMenu(
-    page,
-    'summit.gpx',
-    buildGpxFixture({ tracks: [points], routes: [points] }),
-  );
+  await openGeneratedRoute(page, { tracks: [points], routes: [points] });
+  await tapControl(page, 'Route menu');
   await tapControl(page, 'Trim');
   await tapControl(page, 'Increase Start');
   await captureScreenshots(page, 'trim-excluded');
 });
 
 test('route menu without a line', async ({ page }) => {
-  await openImportedRouteMenu(
-    page,
-    'Huts.gpx',
-    buildGpxFixture({ waypoints: [{ lat: 47.3, lon: 11.4 }] }),
-  );
+  await openGeneratedRoute(page, { waypoints: [{ lat: 47.3, lon: 11.4 }] });
+  await tapControl(page, 'Route menu');
   await captureScreenshots(page, 'editing-menu-no-line');
 });
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { buildGpxFixture } from '../../test/fixtures/buildGpxFixture';
-import { openSampleRoute, overrideAdapters, pickFiles, tapControl } from '../support/appActions';
+import { openSampleRoute, overrideAdapters, tapControl } from '../support/appActions';
 import { captureScreenshots, doubleTextSize } from '../support/captureScreenshots';
+import { openGeneratedRoute } from '../support/mapActions';
 import { test } from '../support/test';
 
 async function openExportSheet(page: Page, menuLabel = 'Route menu') {
@@ -43,14 +43,12 @@ test('export options and dropped times', async ({ page }) => {
     lon: 11.39 + Math.sin(index / 900) / 200,
     time: index === 0 ? '2026-07-04T06:00:00Z' : undefined,
   }));
-  const gpx = buildGpxFixture({
+  await openGeneratedRoute(page, {
     name: 'Over the Nordkette '.repeat(6).slice(0, 100),
     tracks: [points],
     routes: [[points[0], points[11_999]]],
     waypoints: [points[6_000]],
   });
-  await page.goto('/?samples=none');
-  await pickFiles(page, { name: 'tour.gpx', mimeType: 'text/xml', buffer: Buffer.from(gpx) });
   await openExportSheet(page);
   await tapControl(page, 'KMZ', 'radio');
   await captureScreenshots(page, 'export-dropped-times');

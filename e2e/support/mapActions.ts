@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { buildGpxFixture } from '../../test/fixtures/buildGpxFixture';
 import { pickFiles, tapControl, waitForMapIdle } from './appActions';
+import { buildPickedFile } from './buildPickedFile';
 
 /** Imports a generated GPX file into a fresh install, which opens its map. */
 export async function openGeneratedRoute(
@@ -8,8 +9,7 @@ export async function openGeneratedRoute(
   fixture: Parameters<typeof buildGpxFixture>[0],
 ) {
   await page.goto('/?samples=none');
-  const buffer = Buffer.from(buildGpxFixture(fixture));
-  await pickFiles(page, { name: 'route.gpx', mimeType: 'application/gpx+xml', buffer });
+  await pickFiles(page, buildPickedFile('route.gpx', buildGpxFixture(fixture)));
   await waitForMapIdle(page);
 }
 

@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { useModalStore } from './modalStore';
 
 export interface SnackbarMessage {
   text: string;
@@ -8,15 +9,21 @@ export interface SnackbarMessage {
 
 interface SnackbarState {
   message: SnackbarMessage | null;
+  /** The sheets and dialogs that were open when the message appeared. */
+  earlierModalIds: string[];
   /** The height at the bottom of the focused screen that the snackbar must not cover. */
   bottomOffset: number;
 }
 
-export const useSnackbarStore = create<SnackbarState>(() => ({ message: null, bottomOffset: 0 }));
+export const useSnackbarStore = create<SnackbarState>(() => ({
+  message: null,
+  earlierModalIds: [],
+  bottomOffset: 0,
+}));
 
 /** Replaces the current message. */
 export function showSnackbar(message: SnackbarMessage): void {
-  useSnackbarStore.setState({ message });
+  useSnackbarStore.setState({ message, earlierModalIds: useModalStore.getState().modalIds });
 }
 
 export function hideSnackbar(): void {

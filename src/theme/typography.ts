@@ -26,6 +26,8 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 
 /** The layouts hold up to this multiple of the default text size. */
 export const MAX_FONT_SCALE = 2;
+/** For bars and buttons, which do not scroll and would otherwise leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.4;
 /** Headings stop growing at the size that body text can reach, as in the system's own apps. */
 export const MAX_FONT_SIZE = 32;
 /** Text on the map and the profile grows less, so that it leaves the route visible. */

@@ -3,7 +3,7 @@ import { getOriginalPath } from '../../src/services/storage/paths';
 import { buildGpxFixture } from '../fixtures/buildGpxFixture';
 import { buildNorthboundPoints } from '../fixtures/buildSegments';
 import { pressControl, renderRoute } from '../renderApp';
-import { chooseMenuItem, expectRouteMap } from '../routeMenu';
+import { chooseMenuItem, expectEditorClosed } from '../routeMenu';
 
 const IMPORTED_BYTES = Buffer.from(
   `\ufeff${buildGpxFixture({ name: 'Höhenweg', tracks: [buildNorthboundPoints([100, 110, 120, 130, 140])] })}\r\n`,
@@ -16,7 +16,7 @@ async function trimAndExport() {
   await pressControl('Increase Start');
   await pressControl('Decrease End');
   await pressControl('Apply');
-  await expectRouteMap();
+  await expectEditorClosed();
   await chooseMenuItem('Export');
   await pressControl('GPX', 'radio');
   await pressControl('Export');

@@ -12,6 +12,7 @@ import {
   MOTION_DURATION_MS,
   RADII,
 } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -21,13 +22,14 @@ const LONG_DURATION_MS = 10_000;
 
 /**
  * Shows the current message at the bottom, or at the top while a sheet or dialog is open.
- * A press on its text hides it early.
+ * It stays out of view behind one that opens later, and a press on its text hides it early.
  */
 export function Snackbar(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { message, bottomOffset } = useSnackbarStore();
-  const hasModal = useModalStore(state => state.modalIds.length > 0);
+  const { message, earlierModalIds, bottomOffset } = useSnackbarStore();
+  const { modalIds } = useModalStore();
+  const hasLaterModal = modalIds.some(id => !earlierModalIds.includes(id));
 
   useEffect(() => {
     if (!message) {
@@ -44,22 +46,22 @@ export function Snackbar(): ReactElement {
     message?.action?.onPress();
   }
 
-  const position = hasModal
-    ? { top: insets.top }
-    : { bottom: Math.max(bottomOffset, insets.bottom) };
+  const position =
+    modalIds.length > 0 ? { top: insets.top } : { bottom: Math.max(bottomOffset, insets.bottom) };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.layer}>
       <View style={styles.visibleArea}>
-        {message && (
+        {message && !hasLaterModal && (
           <Animated.View
             entering={FadeIn.duration(MOTION_DURATION_MS)}
-            style={[styles.slot, position]}
+            style={[styles.slot, { left: insets.left, right: insets.right }, position]}
           >
             <View style={styles.bar}>
               {message.isError && <Icon name="alert-circle" size={20} color="onInverseSurface" />}
               <Text
                 role="alert"
                 color="onInverseSurface"
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 onPress={hideSnackbar}
                 suppressHighlighting
                 style={styles.text}
@@ -68,7 +70,11 @@ export function Snackbar(): ReactElement {
               </Text>
               {message.action && (
                 <Touchable onPress={handleActionPress} style={styles.action}>
-                  <Text variant="bodyStrong" color="inverseAccent">
+                  <Text
+                    variant="bodyStrong"
+                    color="inverseAccent"
+                    maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                  >
                     {message.action.label}
                   </Text>
                 </Touchable>
@@ -86,10 +92,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   visibleArea: { flex: 1, pointerEvents: 'box-none' },
   slot: {
     position: 'absolute',
-    left: 0,
-    right: 0,
     alignItems: 'center',
-    padding: 12,
+    padding: 8,
     pointerEvents: 'box-none',
   },
   bar: {

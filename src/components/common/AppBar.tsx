@@ -30,6 +30,7 @@ export function AppBar({ title = <AppTitle />, onBack, actions }: AppBarProps): 
       <View style={styles.row}>
         {onBack && (
           <IconButton
+            testID="back-button"
             icon="chevron-back"
             color="onAppBar"
             label={t('common.back')}

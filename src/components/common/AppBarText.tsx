@@ -1,8 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Text } from './Text';
-
-/** The bar has one line, in which larger text would show little of a title. */
-const MAX_APP_BAR_FONT_SCALE = 1.35;
 
 /** One line of text in the app bar. */
 export function AppBarText(props: ComponentProps<typeof Text>): ReactElement {
@@ -11,7 +9,7 @@ export function AppBarText(props: ComponentProps<typeof Text>): ReactElement {
       variant="headline"
       color="onAppBar"
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_APP_BAR_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       {...props}
     />
   );

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { BUTTON_HEIGHT, RADII } from '../../theme/metrics';
 import type { ColorToken } from '../../theme/palettes';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import type { IconName } from '../../types/icon';
 import { Icon } from './Icon';
@@ -43,7 +44,12 @@ export function Button({
       style={[styles.button, background && { backgroundColor: colors[background] }, style]}
     >
       {icon && <Icon name={icon} size={20} color={foreground} />}
-      <Text variant="subtitle" color={foreground} style={styles.label}>
+      <Text
+        variant="subtitle"
+        color={foreground}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

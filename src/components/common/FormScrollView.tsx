@@ -1,13 +1,6 @@
-import { useRef, useState, type ReactElement, type RefObject } from 'react';
-import {
-  ScrollView,
-  TextInput,
-  type LayoutChangeEvent,
-  type ScrollViewProps,
-  type View,
-} from 'react-native';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { clamp } from '../../utils/math';
 
 /** Room above a focused input for its label, when both fit. */
 const LABEL_MARGIN = 32;
@@ -16,10 +9,7 @@ interface FormScrollViewProps extends Pick<ScrollViewProps, 'contentContainerSty
   scrollViewRef?: RefObject<ScrollView | null>;
 }
 
-/**
- * Keeps the focused input in view when the keyboard shrinks it, and draws a divider at its lower
- * edge while its content overflows.
- */
+/** Keeps the focused input in view, and draws a divider below content that overflows. */
 export function FormScrollView({ scrollViewRef, ...props }: FormScrollViewProps): ReactElement {
   const styles = useStyles();
   const defaultRef = useRef<ScrollView>(null);
@@ -29,14 +19,14 @@ export function FormScrollView({ scrollViewRef, ...props }: FormScrollViewProps)
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
 
-  // On iOS this layout comes before keyboardDidShow, while Keyboard.isVisible() is still false.
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setViewportHeight(layout.height);
+  // The keyboard shrinks the viewport, and an error message below an input grows the content.
+  useEffect(() => {
     const input = TextInput.State.currentlyFocusedInput();
     input?.measureLayout(contentRef.current, (_x, y, _width, inputHeight) =>
-      ref.current?.scrollTo({ y: y - clamp(layout.height - inputHeight, 0, LABEL_MARGIN) }),
+      // A multiline input that is taller than the viewport shows its last lines.
+      ref.current?.scrollTo({ y: y - Math.min(viewportHeight - inputHeight, LABEL_MARGIN) }),
     );
-  }
+  }, [ref, viewportHeight, contentHeight]);
 
   return (
     <ScrollView
@@ -46,7 +36,7 @@ export function FormScrollView({ scrollViewRef, ...props }: FormScrollViewProps)
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       onContentSizeChange={(_, height) => setContentHeight(height)}
-      onLayout={handleLayout}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       style={[styles.viewport, contentHeight > viewportHeight && styles.overflowing]}
     />
   );

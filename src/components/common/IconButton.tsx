@@ -15,6 +15,7 @@ interface IconButtonProps {
   variant?: 'plain' | 'round' | 'floating';
   color?: ColorToken;
   isDisabled?: boolean;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -25,11 +26,13 @@ export function IconButton({
   variant = 'plain',
   color,
   isDisabled,
+  testID,
   style,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
+      testID={testID}
       aria-label={label}
       disabled={isDisabled}
       onPress={onPress}

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** The touch targets extend this far above and below the visible track. */
 const TRACK_INSET = 4;
 const THUMB_INSET = 2;
-/** The options fit side by side on the narrowest phone up to this text size. */
-const MAX_OPTION_FONT_SCALE = 1.7;
 
 interface SegmentedControlProps<Value extends string> {
   /** The accessibility label of the group. */
@@ -45,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             <View style={[styles.option, isSelected && styles.thumb]}>
               <Text
                 numberOfLines={1}
-                maxFontSizeMultiplier={MAX_OPTION_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 variant="footnoteStrong"
                 color={isSelected ? 'onSurface' : 'onSurfaceVariant'}
               >

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStackNavigation } from '../../navigation/screenParams';
+import { MAP_HINT_HEIGHT } from '../../theme/metrics';
 import { AppBar } from '../common/AppBar';
 import { ButtonPair } from '../common/ButtonPair';
 import { EditorLayout } from '../common/EditorLayout';
@@ -14,7 +15,6 @@ import { HandleSteppers } from './HandleSteppers';
 import { LineEditorMap, type LineEditorMapProps } from './LineEditorMap';
 import { ProfileHandles } from './ProfileHandles';
 
-const HINT_HEIGHT = 44;
 /** In a shorter window the route needs the whole map. */
 const MIN_HINT_WINDOW_HEIGHT = 640;
 
@@ -58,7 +58,7 @@ export function LineEditor({
           <>
             <LineEditorMap
               {...mapProps}
-              insets={{ ...insets, top: showsDragHint ? HINT_HEIGHT : 0 }}
+              insets={{ ...insets, top: showsDragHint ? MAP_HINT_HEIGHT : 0 }}
             />
             {limitMessage ? (
               <MapHint icon="information-circle-outline" text={limitMessage} />

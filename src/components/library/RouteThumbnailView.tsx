@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { THUMBNAIL_SIZE } from '../../geometry/buildThumbnail';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -7,6 +7,8 @@ import { RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import type { RouteThumbnail } from '../../types/route';
 
+/** In a narrower window, measured in units of the text size, the name needs the room. */
+const MIN_WINDOW_WIDTH = 190;
 const MARGIN = 18;
 const VIEW_SIZE = THUMBNAIL_SIZE + 2 * MARGIN;
 const VIEW_BOX = `${-MARGIN} ${-MARGIN} ${VIEW_SIZE} ${VIEW_SIZE}`;
@@ -16,9 +18,17 @@ interface RouteThumbnailViewProps {
   size: number;
 }
 
-export function RouteThumbnailView({ thumbnail, size }: RouteThumbnailViewProps): ReactElement {
+export function RouteThumbnailView({
+  thumbnail,
+  size,
+}: RouteThumbnailViewProps): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { width, fontScale } = useWindowDimensions();
+  if (width < MIN_WINDOW_WIDTH * fontScale) {
+    return null;
+  }
+
   const hasLine = thumbnail.linePath !== '';
   return (
     <View aria-hidden style={styles.tile}>

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { BUTTON_HEIGHT } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -35,7 +36,12 @@ export function SelectionToolbar({ selectedCount, onAction }: SelectionToolbarPr
           style={styles.button}
         >
           <Icon name={icon} size={24} color={color} />
-          <Text variant="footnoteStrong" color={color} style={styles.label}>
+          <Text
+            variant="footnoteStrong"
+            color={color}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.label}
+          >
             {t(`library.actions.${action}`)}
           </Text>
         </Touchable>

@@ -2,15 +2,13 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { EdgePadding } from '../../map/MapViewProps';
+import { MAP_HINT_HEIGHT } from '../../theme/metrics';
 import type { Coordinate } from '../../types/geometry';
 import type { RouteDetail, Waypoint } from '../../types/route';
 import type { MapStyleId } from '../../types/settings';
 import { MapHint } from '../map/MapHint';
 import { RouteMap } from '../map/RouteMap';
 import { WaypointMarker } from '../map/WaypointMarker';
-
-/** Leaves room for the hint and for the pin, which stands above the centred coordinate. */
-const TOP_INSET = 88;
 
 interface WaypointEditorMapProps {
   detail: RouteDetail;
@@ -40,7 +38,7 @@ export function WaypointEditorMap({
       <RouteMap
         detail={detailWithoutDraft}
         styleId={styleId}
-        insets={{ ...insets, top: TOP_INSET }}
+        insets={{ ...insets, top: MAP_HINT_HEIGHT }}
         showsArrows={false}
         focus={{ minLat: center.lat, maxLat: center.lat, minLon: center.lon, maxLon: center.lon }}
         onPress={coordinate => (Keyboard.isVisible() ? Keyboard.dismiss() : onMove(coordinate))}

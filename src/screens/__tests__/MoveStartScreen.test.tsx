@@ -3,7 +3,7 @@ import { dragMapMarker, getMapMarker, pressMap } from '../../../test/FakeMapView
 import { buildGpxFixture } from '../../../test/fixtures/buildGpxFixture';
 import { offsetCoordinate } from '../../../test/fixtures/buildSegments';
 import { expectFigure, pressControl, renderRoute } from '../../../test/renderApp';
-import { chooseMenuItem, expectRouteMap } from '../../../test/routeMenu';
+import { chooseMenuItem, expectEditorClosed } from '../../../test/routeMenu';
 
 const SQUARE_LOOP = buildGpxFixture({
   tracks: [
@@ -33,7 +33,7 @@ it('disables Apply until the start moves', () => {
 it('starts the same loop at the tapped point', async () => {
   await pressMap(offsetCoordinate(990, 990));
   await pressControl('Apply');
-  await expectRouteMap();
+  await expectEditorClosed();
 
   expect(getMapMarker('route-start').coordinate).toEqual(offsetCoordinate(1000, 1000));
   await expectFigure('Distance', '4.00 km');
@@ -44,8 +44,11 @@ it('drags the start backwards across the end of the loop', async () => {
   await expectFigure('New start', '4.00 km');
 });
 
-it('removes the timestamps, as its notice says', async () => {
+it('warns that the timestamps will be removed', () => {
   expect(screen.getByText('Moving the start removes the timestamps.')).toBeOnTheScreen();
+});
+
+it('removes the timestamps', async () => {
   await pressControl('Increase New start');
   await pressControl('Apply');
 

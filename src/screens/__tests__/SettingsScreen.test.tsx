@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { importContent } from '../../../dev/standIns/importContent';
 import { version } from '../../../package.json';
 import { createTestAdapters } from '../../../test/createTestAdapters';
+import { failNextTransaction } from '../../../test/failNextTransaction';
 import { getMapProps } from '../../../test/FakeMapView';
 import { buildGpxFixture } from '../../../test/fixtures/buildGpxFixture';
 import { buildNorthboundPoints } from '../../../test/fixtures/buildSegments';
@@ -122,7 +123,7 @@ describe('a changed setting', () => {
 
   it('keeps its old value and shows an error when the write fails', async () => {
     const adapters = await renderSettings();
-    jest.spyOn(adapters.database, 'transaction').mockRejectedValueOnce(new Error('disk full'));
+    failNextTransaction(adapters);
     await pressControl('Imperial', 'radio');
 
     expect(await screen.findByText(/^Could not save/)).toBeOnTheScreen();

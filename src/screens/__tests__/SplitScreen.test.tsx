@@ -4,7 +4,7 @@ import { buildGpxFixture } from '../../../test/fixtures/buildGpxFixture';
 import { offsetCoordinate } from '../../../test/fixtures/buildSegments';
 import { listNorthOffsetsM } from '../../../test/fixtures/editedSegments';
 import { expectFigure, pressControl, renderRoute } from '../../../test/renderApp';
-import { chooseMenuItem, expectRouteMap } from '../../../test/routeMenu';
+import { chooseMenuItem, expectEditorClosed } from '../../../test/routeMenu';
 import { requireRouteDetail } from '../../services/requireRouteDetail';
 
 const TWO_TRACKS = buildGpxFixture({
@@ -38,7 +38,7 @@ it('stores two stages that share the split point', async () => {
   const { adapters, detail } = await openSplit();
   await pressControl('Increase Split point');
   await pressControl('Apply');
-  await expectRouteMap();
+  await expectEditorClosed();
 
   const { segments } = await requireRouteDetail(adapters, detail.route.id);
   expect(segments.map(segment => segment.groupIndex)).toEqual([0, 1, 2]);

@@ -1,10 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'd3-array';
+import { failNextTransaction } from '../../../test/failNextTransaction';
 import { dragMapMarker, getMapMarker } from '../../../test/FakeMapView';
 import { buildGpxFixture } from '../../../test/fixtures/buildGpxFixture';
 import { buildNorthboundPoints, offsetCoordinate } from '../../../test/fixtures/buildSegments';
 import { expectFigure, pressControl, renderRoute } from '../../../test/renderApp';
-import { chooseMenuItem, expectRouteMap } from '../../../test/routeMenu';
+import { chooseMenuItem, expectEditorClosed } from '../../../test/routeMenu';
 
 /** 4 km with a gain of 150 m. Points 1 km apart are not smoothed. */
 const HILL_POINTS = buildNorthboundPoints([100, 150, 130, 200, 230], 1000);
@@ -121,7 +122,7 @@ it('returns to the unchanged route at once on Cancel', async () => {
   await pressControl('Increase Start');
   await pressControl('Cancel');
 
-  await expectRouteMap();
+  await expectEditorClosed();
   await expectFigure('Distance', '4.00 km');
 });
 
@@ -134,8 +135,8 @@ it('asks before Back discards a moved handle', async () => {
 });
 
 it('keeps the handles where they are when the write fails', async () => {
-  const { database } = await openTrim();
-  jest.spyOn(database, 'transaction').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+  const adapters = await openTrim();
+  failNextTransaction(adapters);
   await pressControl('Increase Start');
   await pressControl('Apply');
 

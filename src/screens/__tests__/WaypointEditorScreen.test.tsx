@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { dragMapMarker, longPressMap } from '../../../test/FakeMapView';
+import { screen } from '@testing-library/react-native';
+import { failNextTransaction } from '../../../test/failNextTransaction';
+import { dragMapMarker, longPressMap, pressMap } from '../../../test/FakeMapView';
 import { buildGpxFixture } from '../../../test/fixtures/buildGpxFixture';
 import { buildNorthboundPoints } from '../../../test/fixtures/buildSegments';
 import {
@@ -9,6 +10,7 @@ import {
   pressControl,
   renderRoute,
 } from '../../../test/renderApp';
+import { expectEditorClosed } from '../../../test/routeMenu';
 import { selectWaypoints } from '../../database/waypointRepository';
 
 const SPRING = { lat: 47.00123456, lon: 11.00765432, ele: 1234, name: 'Spring' };
@@ -31,13 +33,9 @@ function loadWaypoints() {
   return selectWaypoints(app.adapters.database, app.detail.route.id);
 }
 
-async function waitForRouteMap() {
-  await screen.findByRole('button', { name: 'Route menu' });
-}
-
 async function saveWaypoint() {
   await pressControl('Save');
-  await waitForRouteMap();
+  await expectEditorClosed();
 }
 
 it("shows a pressed pin's details", async () => {
@@ -61,6 +59,14 @@ it('saves the chosen symbol under its Garmin name', async () => {
   await pressControl('Summit', 'radio');
   await saveWaypoint();
   expect(await loadWaypoints()).toMatchObject([{ symbol: 'Summit' }]);
+});
+
+it('keeps an unknown symbol when its option is chosen again', async () => {
+  await openEditor();
+  await pressControl('Summit', 'radio');
+  await pressControl('Pin', 'radio');
+  await saveWaypoint();
+  expect(await loadWaypoints()).toMatchObject([{ symbol: 'Custom 7' }]);
 });
 
 it('accepts a typed coordinate with a minus sign and a decimal comma', async () => {
@@ -87,6 +93,13 @@ it('saves the position of a dragged pin', async () => {
   expect(await loadWaypoints()).toMatchObject([{ lat: 47.5, lon: 11.25 }]);
 });
 
+it('moves the pin to a tap on the map', async () => {
+  await openEditor();
+  await pressMap({ lat: 47.5, lon: 11.25 });
+  await saveWaypoint();
+  expect(await loadWaypoints()).toMatchObject([{ lat: 47.5, lon: 11.25 }]);
+});
+
 it('adds a waypoint where the map is long-pressed', async () => {
   await longPressMap({ lat: 47.25, lon: 11.5 });
   await fillField('Name', 'Bench');
@@ -100,7 +113,7 @@ describe('a confirmed deletion', () => {
     await pressControl('Delete');
     await screen.findByText('Delete this waypoint?');
     await pressControl('Delete');
-    await waitForRouteMap();
+    await expectEditorClosed();
   });
 
   it('removes the waypoint', async () => {
@@ -117,9 +130,7 @@ describe('a confirmed deletion', () => {
 it('closes without asking when nothing has changed', async () => {
   await openEditor();
   await pressControl('Cancel');
-  await waitFor(() =>
-    expect(screen.queryByText('Edit waypoint', { includeHiddenElements: true })).toBeNull(),
-  );
+  await expectEditorClosed();
 });
 
 describe('with unsaved changes', () => {
@@ -143,12 +154,12 @@ describe('with unsaved changes', () => {
   it('stores nothing after Discard', async () => {
     await pressControl('Cancel');
     await pressControl('Discard');
-    await waitForRouteMap();
+    await expectEditorClosed();
     expect(await loadWaypoints()).toEqual(app.detail.waypoints);
   });
 
   it('keeps the typed text after a failed write', async () => {
-    jest.spyOn(app.adapters.database, 'transaction').mockRejectedValueOnce(new Error('Disk full'));
+    failNextTransaction(app.adapters);
     await pressControl('Save');
     await screen.findByText(/Could not save/);
     expect(screen.getByDisplayValue('Well')).toBeOnTheScreen();

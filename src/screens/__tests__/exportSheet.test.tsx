@@ -63,11 +63,16 @@ it('warns about dropped times only once KML is chosen', async () => {
 });
 
 describe('file name', () => {
+  it('shows an error while it is empty', async () => {
+    await openExportSheet();
+    await fillField('File name', '  ');
+    expect(await screen.findByText('Name is required')).toBeOnTheScreen();
+  });
+
   it('blocks the export while it is empty', async () => {
     const adapters = await openExportSheet();
     await fillField('File name', '  ');
     await pressControl('Export');
-    expect(await screen.findByText('Name is required')).toBeOnTheScreen();
     await fillField('File name', 'Sunday');
     await pressControl('Export');
     expect(await readSharedFile(adapters)).toMatchObject({ name: 'Sunday.gpx' });

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { importContent } from '../../../dev/standIns/importContent';
 import { createTestAdapters, type TestAdapters } from '../../../test/createTestAdapters';
+import { failNextTransaction } from '../../../test/failNextTransaction';
 import { readSample } from '../../../test/fixtures/readSample';
 import { pressControl, renderApp } from '../../../test/renderApp';
 
@@ -26,7 +27,7 @@ it('recovers through Retry when the database cannot open', async () => {
 
 it('recovers through Retry when a route cannot load', async () => {
   const row = await launchAndFindRow();
-  jest.spyOn(adapters.database, 'transaction').mockRejectedValueOnce(new Error('I/O error'));
+  failNextTransaction(adapters);
   await userEvent.press(row);
   await pressControl('Retry');
   expect(await screen.findByRole('button', { name: 'Route menu' })).toBeOnTheScreen();

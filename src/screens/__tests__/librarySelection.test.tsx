@@ -135,6 +135,26 @@ describe('merge', () => {
     expect(await listMergedSegmentNames()).toEqual(['Day 1', 'Day 2', 'Ridge']);
   });
 
+  it('suggests a name that follows the order', async () => {
+    await selectRoutes('Day 2', 'Day 1');
+    await pressControl('Merge');
+
+    await pressControl('Move Day 1 up');
+
+    expect(await screen.findByDisplayValue('Day 1 + Day 2')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed name when the order changes', async () => {
+    await selectRoutes('Day 2', 'Day 1');
+    await pressControl('Merge');
+
+    await fillField('Name of the new route', 'Weekend');
+    await pressControl('Move Day 1 up');
+    await pressControl('Merge');
+
+    await expectRouteMap('Weekend');
+  });
+
   it('rejects a blank name', async () => {
     await selectRoutes('Day 1', 'Day 2');
     await pressControl('Merge');

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import type { TestAdapters } from '../../../test/createTestAdapters';
+import { failNextTransaction } from '../../../test/failNextTransaction';
 import { buildGpxFixture } from '../../../test/fixtures/buildGpxFixture';
 import { buildNorthboundPoints, offsetCoordinate } from '../../../test/fixtures/buildSegments';
 import {
@@ -25,10 +25,6 @@ async function renameRoute(name: string) {
 async function restoreOriginal() {
   await chooseMenuItem('Restore original');
   await pressControl('Restore');
-}
-
-function failNextTransaction({ database }: TestAdapters) {
-  jest.spyOn(database, 'transaction').mockRejectedValueOnce(new Error('SQLITE_FULL'));
 }
 
 describe('entries', () => {
