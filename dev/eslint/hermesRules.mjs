@@ -9,7 +9,8 @@ const MISSING_GLOBALS = [
   'structuredClone',
   'window',
 ];
-const MISSING_METHODS = ['toBase64', 'toSorted'];
+/** Only typed arrays lack toReversed and with, but the rule cannot see the receiver's type. */
+const MISSING_METHODS = ['toBase64', 'toReversed', 'toSorted', 'with'];
 const MISSING_STATIC_MEMBERS = {
   Intl: [
     'DisplayNames',

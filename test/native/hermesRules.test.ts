@@ -5,12 +5,18 @@ const UNSUPPORTED_STATEMENTS = [
   'new TextDecoder();',
   'structuredClone({});',
   '[2, 1].toSorted();',
+  'new Float64Array(2).toReversed();',
+  'new Float64Array(2).with(0, 1);',
   'Object.groupBy([], String);',
   'Uint8Array.fromBase64("");',
   'new Intl.PluralRules();',
   'new Intl.NumberFormat("en", { style: "unit", unit: "meter" });',
 ];
-const SUPPORTED_STATEMENTS = ['new TextEncoder();', '[2, 1].toReversed();', 'new Intl.Collator();'];
+const SUPPORTED_STATEMENTS = [
+  'new TextEncoder();',
+  '[2, 1].findLast(Boolean);',
+  'new Intl.Collator();',
+];
 
 it("rejects in src/ exactly the statements that fail on Hermes, with the project's config", () => {
   const statements = [...UNSUPPORTED_STATEMENTS, ...SUPPORTED_STATEMENTS];

@@ -39,7 +39,7 @@ export function getChildText(parent: XmlElement | undefined, name: string): stri
  */
 export async function findElements(nodes: XmlNode[], names: string[]): Promise<XmlElement[]> {
   const matches: XmlElement[] = [];
-  const stack = nodes.toReversed();
+  const stack = nodes.slice().reverse();
   for (let nodeCount = 1; stack.length > 0; nodeCount++) {
     const node = stack.pop();
     if (isElement(node) && names.includes(node.name)) {
