@@ -42,7 +42,7 @@ export function EditorLayout({ renderMap, footer, children }: EditorLayoutProps)
           { paddingLeft: insets.left, paddingBottom: bottomInset },
         ]}
       >
-        <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
+        <FormScrollView contentStyle={styles.content}>{children}</FormScrollView>
         <View style={styles.footer}>{footer}</View>
       </View>
     </KeyboardAvoidingView>

@@ -1,21 +1,33 @@
-import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
-import { ScrollView, TextInput, type ScrollViewProps, type View } from 'react-native';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import { ScrollView, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 /** Room above a focused input for its label, when both fit. */
 const LABEL_MARGIN = 32;
 
-interface FormScrollViewProps extends Pick<ScrollViewProps, 'contentContainerStyle' | 'children'> {
+interface FormScrollViewProps {
   scrollViewRef?: RefObject<ScrollView | null>;
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
 }
 
 /** Keeps the focused input in view, and draws a divider below content that overflows. */
-export function FormScrollView({ scrollViewRef, ...props }: FormScrollViewProps): ReactElement {
+export function FormScrollView({
+  scrollViewRef,
+  contentStyle,
+  children,
+}: FormScrollViewProps): ReactElement {
   const styles = useStyles();
   const defaultRef = useRef<ScrollView>(null);
   const ref = scrollViewRef ?? defaultRef;
-  // ScrollView's declaration of innerViewRef omits null.
-  const contentRef = useRef<View>(null) as RefObject<View>;
+  const contentRef = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
 
@@ -30,15 +42,17 @@ export function FormScrollView({ scrollViewRef, ...props }: FormScrollViewProps)
 
   return (
     <ScrollView
-      {...props}
       ref={ref}
-      innerViewRef={contentRef}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
       onContentSizeChange={(_, height) => setContentHeight(height)}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       style={[styles.viewport, contentHeight > viewportHeight && styles.overflowing]}
-    />
+    >
+      <View ref={contentRef} collapsable={false} style={contentStyle}>
+        {children}
+      </View>
+    </ScrollView>
   );
 }
 

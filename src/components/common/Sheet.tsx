@@ -111,7 +111,7 @@ function SheetPanel({
         {hasVirtualizedList ? (
           children
         ) : (
-          <FormScrollView scrollViewRef={scrollViewRef} contentContainerStyle={styles.content}>
+          <FormScrollView scrollViewRef={scrollViewRef} contentStyle={styles.content}>
             {children}
           </FormScrollView>
         )}

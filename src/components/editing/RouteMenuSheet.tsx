@@ -15,6 +15,7 @@ const ITEM_ICONS = {
   export: 'share-outline',
   split: 'git-commit-outline',
   moveStart: 'flag-outline',
+  addWaypoint: 'location-outline',
   duplicate: 'copy-outline',
   restore: 'arrow-undo-outline',
   delete: 'trash-outline',
@@ -52,6 +53,7 @@ export function RouteMenuSheet({ detail, onSelect, onClose }: RouteMenuSheetProp
       <Card>
         {listSplittableRanges(detail).length > 0 && <ListRow {...getRowProps('split')} />}
         {isLoop(path) && <ListRow {...getRowProps('moveStart')} />}
+        <ListRow {...getRowProps('addWaypoint')} />
         <ListRow {...getRowProps('duplicate')} />
         {route.editVersion > 0 && <ListRow {...getRowProps('restore')} />}
       </Card>

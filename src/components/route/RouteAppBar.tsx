@@ -1,7 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { findRouteCenter } from '../../map/findRouteCenter';
 import { useRouteActions } from '../../hooks/editing/useRouteActions';
 import { useStackNavigation } from '../../navigation/screenParams';
+import { createBlankWaypoint } from '../../services/waypointEdits';
 import type { RouteDetail } from '../../types/route';
 import type { MapStyleId } from '../../types/settings';
 import { AppBar } from '../common/AppBar';
@@ -36,6 +38,11 @@ export function RouteAppBar({ detail, styleId }: RouteAppBarProps): ReactElement
     export: () => setModalName('export'),
     split: () => navigation.navigate('Split', editorParams),
     moveStart: () => navigation.navigate('MoveStart', editorParams),
+    addWaypoint: () =>
+      navigation.navigate('WaypointEditor', {
+        ...editorParams,
+        waypoint: createBlankWaypoint(findRouteCenter(detail)),
+      }),
     duplicate: copyRoute,
     restore: () => setModalName('restore'),
     delete: () => setModalName('delete'),

@@ -10,7 +10,7 @@ import {
   pressControl,
   renderRoute,
 } from '../../../test/renderApp';
-import { expectEditorClosed } from '../../../test/routeMenu';
+import { chooseMenuItem, expectEditorClosed } from '../../../test/routeMenu';
 import { selectWaypoints } from '../../database/waypointRepository';
 
 const SPRING = { lat: 47.00123456, lon: 11.00765432, ele: 1234, name: 'Spring' };
@@ -105,6 +105,16 @@ it('adds a waypoint where the map is long-pressed', async () => {
   await fillField('Name', 'Bench');
   await saveWaypoint();
   expect(await loadWaypoints()).toMatchObject([SPRING, { name: 'Bench', lat: 47.25, lon: 11.5 }]);
+});
+
+it('adds a waypoint half-way up the line from the route menu', async () => {
+  await chooseMenuItem('Add waypoint');
+  await fillField('Name', 'Bench');
+  await saveWaypoint();
+  expect(await loadWaypoints()).toMatchObject([
+    SPRING,
+    { name: 'Bench', ele: expect.closeTo(150, 0) },
+  ]);
 });
 
 describe('a confirmed deletion', () => {
