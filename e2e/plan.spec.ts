@@ -1,4 +1,4 @@
-import { openSampleRoute } from './support/appActions';
+import { openSampleRoute, tapControl } from './support/appActions';
 import { openPlan, turnWeatherOn } from './support/planActions';
 import { expect, test } from './support/test';
 import { dragByTouch } from './support/touch';
@@ -12,6 +12,14 @@ test('a tapped climb brings the map and the profile into view', async ({ page })
     ratio: 1,
   });
   await expect(page.getByRole('button', { name: 'Show all details' })).toBeVisible();
+});
+
+test('Back to the list returns to the row that was tapped', async ({ page }) => {
+  await openPlan(page);
+  const lastStop = page.getByRole('button', { name: /^Finish, / });
+  await lastStop.tap();
+  await tapControl(page, 'Back to the list');
+  await expect(lastStop).toBeInViewport();
 });
 
 test('the weather strip scrolls sideways inside the sheet', async ({ page }) => {

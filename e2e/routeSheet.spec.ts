@@ -24,3 +24,20 @@ test('moves the dot on the map when the profile is swiped up and dragged', async
   await touch.moveBy(180, 0);
   await expect.poll(findDotX).toBeLessThan(160);
 });
+
+test('shows the plan after a drag that ends past the full height', async ({ page }) => {
+  await openSampleRoute(page, 'Three lakes run');
+  await dragByTouch(page.getByLabel(/^Highest/), 0, -740);
+  await expect(page.getByRole('radiogroup', { name: 'Activity' })).toBeInViewport();
+});
+
+test('shows the plan link again after a drag that ends past the lowest height', async ({
+  page,
+}) => {
+  await openSampleRoute(page, 'Three lakes run');
+  await tapControl(page, 'Show the elevation profile');
+  await expect(page.getByRole('img', { name: /^Slope colours/ })).toBeInViewport({ ratio: 1 });
+  await waitForMapIdle(page);
+  await dragByTouch(page.getByLabel(/^Gain/), 0, 280);
+  await expect(page.getByRole('button', { name: /^Plan:/ })).toBeInViewport();
+});

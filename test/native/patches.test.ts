@@ -32,3 +32,9 @@ it("keeps React's development renderer from enumerating typed arrays", () => {
     readText('node_modules/react-native/Libraries/Renderer/implementations/ReactFabric-dev.js'),
   ).toMatch(/function addObjectToProperties.+\s+if \(ArrayBuffer\.isView\(object\)\) return;/);
 });
+
+it("reports a drag that ends on a snap point in bottom-sheet's phone build", () => {
+  expect(
+    readText('node_modules/@gorhom/bottom-sheet/src/hooks/useGestureEventsHandlersDefault.tsx'),
+  ).toMatch(/destinationPoint === animatedPosition.value\) \{\s+animateToPosition/);
+});

@@ -15,6 +15,8 @@ import { SegmentGroupBoundaries } from './SegmentGroupBoundaries';
 
 const ELEVATION_AXIS_WIDTH = 42;
 const DISTANCE_BAR_HEIGHT = 44;
+/** Covers the waypoint dots on the plot's edges. */
+const FADE_BLEED = 6;
 
 interface ProfileChartProps {
   detail: RouteDetail;
@@ -58,8 +60,15 @@ export function ProfileChart({
       <SegmentGroupBoundaries detail={detail} plot={plot} />
       {emphasizedRange && (
         <>
-          <View style={[styles.fade, { left: -1, width: getX(emphasizedRange.startIndex) + 1 }]} />
-          <View style={[styles.fade, { left: getX(emphasizedRange.endIndex), right: -1 }]} />
+          <View
+            style={[
+              styles.fade,
+              { left: -FADE_BLEED, width: getX(emphasizedRange.startIndex) + FADE_BLEED },
+            ]}
+          />
+          <View
+            style={[styles.fade, { left: getX(emphasizedRange.endIndex), right: -FADE_BLEED }]}
+          />
         </>
       )}
       <ProfileAxes plot={plot} hasElevationAxis={stats.hasElevation} />
@@ -73,7 +82,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   distanceBar: { height: 10, borderRadius: RADII.pill, backgroundColor: colors.accentLine },
   fade: {
     position: 'absolute',
-    top: -6,
+    top: -FADE_BLEED,
     bottom: 0,
     opacity: 0.75,
     backgroundColor: colors.surface,

@@ -16,6 +16,7 @@ interface SheetScroll {
 export function useSheetScroll({ level, setLevel, sectionHeights }: RouteSheetState): SheetScroll {
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const isPlanRequestedRef = useRef(false);
+  // Relative to the plan, because the sections above it change their height.
   const lastOffsetRef = useRef(0);
   const planOffset = computeSectionOffset('plan', sectionHeights);
 
@@ -30,7 +31,7 @@ export function useSheetScroll({ level, setLevel, sectionHeights }: RouteSheetSt
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     if (level === 'full') {
-      lastOffsetRef.current = nativeEvent.contentOffset.y;
+      lastOffsetRef.current = nativeEvent.contentOffset.y - planOffset;
     }
   }
 
@@ -39,7 +40,7 @@ export function useSheetScroll({ level, setLevel, sectionHeights }: RouteSheetSt
     if (settledLevel !== 'full') {
       scrollViewRef.current?.scrollTo({ y: 0, animated: false });
     } else if (isPlanRequestedRef.current) {
-      scrollViewRef.current?.scrollTo({ y: Math.max(lastOffsetRef.current, planOffset) });
+      scrollViewRef.current?.scrollTo({ y: planOffset + Math.max(lastOffsetRef.current, 0) });
     }
     isPlanRequestedRef.current = false;
   }
