@@ -96,6 +96,6 @@ function locateStop(path: RoutePath, stop: ItineraryStop): TargetGeometry {
 }
 
 const styles = StyleSheet.create({
-  arrival: { maxWidth: '36%', alignItems: 'flex-end' },
+  arrival: { maxWidth: '42%', alignItems: 'flex-end' },
   time: { textAlign: 'right' },
 });
