@@ -34,7 +34,10 @@ export function FormScrollView({
   // The keyboard shrinks the viewport, and an error message below an input grows the content.
   useEffect(() => {
     const input = TextInput.State.currentlyFocusedInput();
-    input?.measureLayout(contentRef.current, (_x, y, _width, inputHeight) =>
+    if (!input || !contentRef.current) {
+      return;
+    }
+    input.measureLayout(contentRef.current, (_x, y, _width, inputHeight) =>
       // A multiline input that is taller than the viewport shows its last lines.
       ref.current?.scrollTo({ y: y - Math.min(viewportHeight - inputHeight, LABEL_MARGIN) }),
     );
