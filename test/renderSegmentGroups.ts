@@ -10,7 +10,7 @@ export const RELAY_TRACKS = [
   buildNorthboundPoints([650, 660, 670, 680, 690, 700], 1000, 5000),
 ];
 
-export const RELAY_GPX = buildGpxFixture({ name: 'Relay', type: 'running', tracks: RELAY_TRACKS });
+const RELAY_GPX = buildGpxFixture({ name: 'Relay', type: 'running', tracks: RELAY_TRACKS });
 
 /** Opens a route and raises the route sheet to the level that shows its segment groups. */
 export async function renderSegmentGroups(content: BlobPart = RELAY_GPX) {

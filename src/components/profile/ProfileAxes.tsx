@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { MapText } from '../map/MapText';
 import type { Plot } from './createPlot';
 
-const LABEL_BOX_SIZE = 96;
+const LABEL_BOX_SIZE = 80;
 
 interface ProfileAxesProps {
   plot: Plot;

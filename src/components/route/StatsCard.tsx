@@ -52,8 +52,8 @@ export function StatsCard({ stats }: StatsCardProps): ReactElement {
 }
 
 const columnStyles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8 },
-  pair: { flexGrow: 1, minWidth: '30%', gap: 8 },
+  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 8 },
+  pair: { minWidth: '30%', gap: 8 },
   figure: { paddingRight: 4 },
 });
 

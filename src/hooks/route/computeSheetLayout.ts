@@ -34,7 +34,7 @@ export function computeSheetLayout({
   bottomInset,
   sectionHeights,
 }: SheetMeasurements): SheetLayout {
-  const measureLevel = (sections: SheetSection[]): number =>
+  const measureLevel = (sections: readonly SheetSection[]): number =>
     SHEET_HANDLE_HEIGHT + sum(sections, section => sectionHeights[section]) + bottomInset;
 
   function fitLevel(
@@ -61,10 +61,11 @@ export function computeSheetLayout({
     SHEET_HANDLE_HEIGHT,
     maxHeight - MIN_LEVEL_DISTANCE,
   );
-  const profile = fitLevel(['profile', 'stats'], summary.height + MIN_LEVEL_DISTANCE, maxHeight);
-  // A tall summary leaves spare height at the profile level.
-  if (measureLevel([...profile.visibleSections, 'planLink']) <= profile.height) {
-    profile.visibleSections = [...profile.visibleSections, 'planLink'];
+  const minProfileHeight = summary.height + MIN_LEVEL_DISTANCE;
+  let profile = fitLevel(['profile', 'stats'], minProfileHeight, maxHeight);
+  // The plan link fills a level that is taller than its content.
+  if (measureLevel(profile.visibleSections) < profile.height) {
+    profile = fitLevel([...profile.visibleSections, 'planLink'], minProfileHeight, maxHeight);
   }
   const fullHeight = Math.max(containerHeight, profile.height + MIN_LEVEL_DISTANCE);
   return { summary, profile, full: { height: fullHeight, visibleSections: SHEET_SECTIONS } };
