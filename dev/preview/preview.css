@@ -63,3 +63,8 @@ textarea {
 div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* On a phone a multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}

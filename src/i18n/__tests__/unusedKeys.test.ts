@@ -22,6 +22,7 @@ function isBuiltByTemplate(key: string) {
   const names = key.split('.');
   return names.some(
     (name, index) =>
+      index > 0 &&
       SOURCE_TEXT.includes('`' + names.slice(0, index).join('.') + '.${') &&
       new RegExp(`\\b${name}\\b`).test(SOURCE_TEXT),
   );
