@@ -48,3 +48,14 @@ addEventListener(
 Object.assign(TextInput.State, {
   currentlyFocusedInput: () => document.querySelector('input:focus, textarea:focus'),
 });
+
+// A browser scrolls a view with hidden overflow to reveal a focused child. A phone only clips it.
+addEventListener(
+  'scroll',
+  ({ target }) => {
+    if (target instanceof HTMLDivElement && getComputedStyle(target).overflow === 'hidden') {
+      Object.assign(target, { scrollLeft: 0, scrollTop: 0 });
+    }
+  },
+  { capture: true },
+);

@@ -5,12 +5,18 @@ export function getSamplePath(fileName: string) {
   return `dev/samples/${fileName}`;
 }
 
-export function tapControl(
+export function waitForDoubleTapGuard(page: Page) {
+  return page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+}
+
+export async function tapControl(
   page: Page,
   name: string | RegExp,
   role: 'button' | 'radio' | 'switch' | 'checkbox' = 'button',
 ) {
-  return page.getByRole(role, { name, exact: true }).tap();
+  // Playwright would retry the tap, and it scrolls the control elsewhere before each retry.
+  await waitForDoubleTapGuard(page);
+  await page.getByRole(role, { name, exact: true }).tap();
 }
 
 export async function waitForMapIdle(page: Page) {

@@ -1,4 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
+import { waitForDoubleTapGuard } from './appActions';
 
 const DRAG_STEP_COUNT = 8;
 
@@ -14,7 +15,7 @@ export async function getCenter(locator: Locator): Promise<Position> {
 
 /** Puts a finger down at `start`. It stays there until `release`, as in a long-press. */
 export async function startTouch(page: Page, start: Position) {
-  await page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+  await waitForDoubleTapGuard(page);
   const session = await page.context().newCDPSession(page);
   let position = start;
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [position] });
