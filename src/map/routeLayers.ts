@@ -13,7 +13,10 @@ const GAP_LENGTH = 0.75;
 
 export const DASH_PERIOD = (DASH_LENGTH + GAP_LENGTH) * LINE_WIDTH;
 
-type LineLayer = Extract<MapLayer, { type: 'line' }> & { filter?: ExpressionSpecification };
+// Intersecting the two filter types, without Omit, takes TypeScript about a minute.
+type LineLayer = Omit<Extract<MapLayer, { type: 'line' }>, 'filter'> & {
+  filter?: ExpressionSpecification;
+};
 type LineColor = string | ExpressionSpecification;
 
 /** isDimmed draws the whole line as removed, for the kept layers to cover. */
