@@ -28,4 +28,6 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
   // The first test of a run transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which serializes the run on a two-core machine.
+  maxWorkers: '100%',
 };
