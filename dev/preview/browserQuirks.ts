@@ -15,16 +15,20 @@ addEventListener(
   { capture: true },
 );
 
-// A mouse drag ends in a click, whereas a phone cancels the press.
+// A mouse drag ends in a click, and so does a long-press that opens another screen.
+// A phone presses nothing in either case.
 const MAX_CLICK_TRAVEL = 10;
-let pointerDown = { x: 0, y: 0 };
+let pointerDown: Pick<PointerEvent, 'x' | 'y' | 'target'> = { x: 0, y: 0, target: null };
 addEventListener('pointerdown', event => (pointerDown = event), { capture: true });
 addEventListener(
   'click',
   event => {
     const travel = Math.hypot(event.x - pointerDown.x, event.y - pointerDown.y);
+    const { target } = pointerDown;
+    const hasLeftScreen =
+      target instanceof Element && target.isConnected && target.getClientRects().length === 0;
     // A click from the keyboard has detail 0.
-    if (event.detail > 0 && travel > MAX_CLICK_TRAVEL) {
+    if (event.detail > 0 && (travel > MAX_CLICK_TRAVEL || hasLeftScreen)) {
       event.stopPropagation();
     }
   },
