@@ -1,6 +1,12 @@
 import type { Page } from '@playwright/test';
 import { buildStraightGpx } from '../test/fixtures/buildStraightGpx';
-import { getSamplePath, pickFiles, tapControl, waitForMapIdle } from './support/appActions';
+import {
+  getSamplePath,
+  pickFiles,
+  tapControl,
+  waitForDoubleTapGuard,
+  waitForMapIdle,
+} from './support/appActions';
 import { buildPickedFile } from './support/buildPickedFile';
 import { findColorPixels } from './support/findColorPixels';
 import { expect, test } from './support/test';
@@ -34,9 +40,9 @@ test('imports a file, draws it, keeps it across a reload and deletes it by swipe
 
   await page.reload();
   await dragByTouch(getRow(page, 'Nordkette ridge loop'), -140, 0);
-  // Chromium drops a tap that closely follows a fling, but not a click.
-  await page.getByRole('button', { name: 'Delete' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await page.getByRole('button', { name: 'Delete' }).tap();
+  await waitForDoubleTapGuard(page);
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).tap();
   await expect(page.getByText('No routes yet')).toBeVisible();
 
   await page.reload();
@@ -90,7 +96,7 @@ test.describe('a list of 40 routes', () => {
     await dragByTouch(getRow(page, 'Route 40'), -140, 0);
     await expect(page.getByRole('button', { name: 'Delete' })).toBeVisible();
 
-    await page.getByRole('radio', { name: 'Name' }).click();
+    await tapControl(page, 'Name', 'radio');
     await expect(getRow(page, 'Route 1')).toBeVisible();
 
     const rows = page.getByRole('button', { name: /^Route \d+,/ });

@@ -2,6 +2,11 @@ import type { Locator, Page } from '@playwright/test';
 import { waitForDoubleTapGuard } from './appActions';
 
 const DRAG_STEP_COUNT = 8;
+/**
+ * A release within 80 ms of the last move starts a fling in Chromium. The next tap then only
+ * cancels the fling and emits no click. Added to the release's timestamp, this prevents the fling.
+ */
+const RELEASE_DELAY_MS = 100;
 
 export interface Position {
   x: number;
@@ -33,7 +38,11 @@ export async function startTouch(page: Page, start: Position) {
       }
     },
     async release() {
-      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+      await session.send('Input.dispatchTouchEvent', {
+        type: 'touchEnd',
+        touchPoints: [],
+        timestamp: (Date.now() + RELEASE_DELAY_MS) / 1000,
+      });
     },
   };
 }
