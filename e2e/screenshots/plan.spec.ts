@@ -23,6 +23,19 @@ test('plan of a ride', async ({ page }) => {
   await captureScreenshots(page, 'plan-climb');
 });
 
+test('plan of a tour of several days', async ({ page }) => {
+  await openSampleRoute(page, 'Karwendel hut tour');
+  await openPlan(page);
+  await tapControl(page, 'Start time');
+  await captureScreenshots(page, 'plan-days-start-time');
+  await tapControl(page, 'Save');
+  await tapControl(page, 'Turn on');
+  await chooseStartHour(page, '15');
+  await captureScreenshots(page, 'plan-days');
+  await page.getByRole('button', { name: /^Finish, / }).scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'plan-days-itinerary');
+});
+
 test('plan without elevation', async ({ page }) => {
   await openSampleRoute(page, 'Innsbruck old town');
   await openPlan(page);

@@ -67,4 +67,5 @@ export const MIGRATIONS: string[][] = [
     )`,
     'CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL)',
   ],
+  ['ALTER TABLE routes ADD COLUMN isOneGroupPerDay INTEGER NOT NULL DEFAULT 0'],
 ];

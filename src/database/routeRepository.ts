@@ -3,7 +3,8 @@ import type { Route } from '../types/route';
 import { insertRows, updateRow, type SqlRow } from './rowStatements';
 
 type JsonColumn = 'bounds' | 'stats' | 'thumbnail';
-type RouteRow = Omit<Route, JsonColumn> & Record<JsonColumn, string>;
+type RouteRow = Omit<Route, JsonColumn | 'isOneGroupPerDay'> &
+  Record<JsonColumn, string> & { isOneGroupPerDay: 0 | 1 };
 
 /** Returns every route, the latest import first. */
 export async function selectRoutes(executor: SqlExecutor): Promise<Route[]> {
@@ -59,6 +60,7 @@ function convertToRow({ bounds, stats, thumbnail, ...scalars }: Partial<Route>):
 function convertFromRow(row: RouteRow): Route {
   return {
     ...row,
+    isOneGroupPerDay: row.isOneGroupPerDay === 1,
     bounds: JSON.parse(row.bounds),
     stats: JSON.parse(row.stats),
     thumbnail: JSON.parse(row.thumbnail),

@@ -4,7 +4,7 @@ import { computeDistanceM } from '../geometry/distance';
 import type { Coordinate } from '../types/geometry';
 import type { ForecastHour, WeatherSample } from '../types/weather';
 import type { SampleLocation } from './listSampleLocations';
-import { getArrivalMs, type Schedule } from './timeline';
+import { getArrivalMs, type Schedule } from './schedule';
 
 /** A sample is not representative of a coordinate further away than this. */
 const MAX_SAMPLE_OFFSET_M = 10_000;

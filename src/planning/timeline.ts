@@ -1,5 +1,4 @@
 import { sum } from 'd3-array';
-import { MINUTE_MS } from '../constants/time';
 import { clamp } from '../utils/math';
 import { forEachChunk } from '../utils/scheduler';
 import { interpolateSeries } from './interpolateSeries';
@@ -14,12 +13,6 @@ export interface Timeline {
   distancesM: Float64Array;
   elapsedS: Float64Array;
   durationS: number;
-}
-
-/** A timeline that begins at a chosen start time. */
-export interface Schedule {
-  startMs: number;
-  timeline: Timeline;
 }
 
 export async function buildTimeline(profile: ResampledSpan[], pace: Pace): Promise<Timeline> {
@@ -46,9 +39,4 @@ export async function buildTimeline(profile: ResampledSpan[], pace: Pace): Promi
 
 export function getElapsedS({ distancesM, elapsedS }: Timeline, distanceM: number): number {
   return interpolateSeries(distancesM, elapsedS, distanceM);
-}
-
-export function getArrivalMs({ startMs, timeline }: Schedule, distanceM: number): number {
-  // Whole minutes, so that a displayed arrival is the start plus the displayed duration.
-  return startMs + Math.round(getElapsedS(timeline, distanceM) / 60) * MINUTE_MS;
 }

@@ -14,7 +14,7 @@ import { getOriginalPath, ORIGINALS_DIRECTORY } from './storage/paths';
 
 /** bounds applies only to a draft without points and waypoints. */
 export type RouteDraft = Omit<ParsedRoute, 'warnings'> &
-  Partial<Pick<Route, 'bounds' | 'editVersion' | 'plannedStartAt'>>;
+  Partial<Pick<Route, 'bounds' | 'editVersion' | 'plannedStartAt' | 'isOneGroupPerDay'>>;
 
 /** A file in temporary storage that becomes a route's original. */
 export interface OriginalFile {
@@ -45,6 +45,7 @@ export async function createRoute(
     updatedAt: createdAt,
     activityHint: draft.activityHint,
     plannedStartAt: draft.plannedStartAt ?? null,
+    isOneGroupPerDay: draft.isOneGroupPerDay ?? false,
     editVersion: draft.editVersion ?? 0,
     ...(await summarizeRoute({ segments, waypoints }, draft.bounds)),
   };

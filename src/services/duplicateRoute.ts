@@ -16,6 +16,7 @@ export function duplicateRoute(
     activityHint: route.activityHint,
     bounds: route.bounds,
     plannedStartAt: route.plannedStartAt,
+    isOneGroupPerDay: route.isOneGroupPerDay,
     // The copy differs from the original as its source does, so it can be restored likewise.
     editVersion: route.editVersion,
     segments,

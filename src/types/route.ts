@@ -36,6 +36,8 @@ export interface Route {
   updatedAt: string;
   activityHint: ActivityHint;
   plannedStartAt: string | null;
+  /** Whether the plan starts each segment group on a day of its own. */
+  isOneGroupPerDay: boolean;
   bounds: Bounds;
   stats: RouteStats;
   pointCount: number;

@@ -7,7 +7,7 @@ import { useRouteClock } from '../../hooks/plan/useRouteClock';
 import { useWaypointPasses } from '../../hooks/queries/useWaypointPasses';
 import { findWorstHazard, type HazardKind } from '../../planning/findWorstHazard';
 import type { SampleLocation } from '../../planning/listSampleLocations';
-import { getArrivalMs, type Schedule } from '../../planning/timeline';
+import { getArrivalMs, type Schedule } from '../../planning/schedule';
 import type { IconName } from '../../types/icon';
 import { Notice } from '../common/Notice';
 import type { PlanProps } from './PlanProps';

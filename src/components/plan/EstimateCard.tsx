@@ -25,13 +25,8 @@ export function EstimateCard(props: PlanProps): ReactElement {
     <Card>
       {schedule ? (
         <View style={styles.schedule}>
-          <ScheduleFigures
-            path={detail.path}
-            plan={plan}
-            schedule={schedule}
-            firstFigure={estimate}
-          />
-          <DaylightNotice path={detail.path} schedule={schedule} />
+          <ScheduleFigures plan={plan} schedule={schedule} firstFigure={estimate} />
+          <DaylightNotice plan={plan} schedule={schedule} />
           <ArrivalWeatherNotice {...props} schedule={schedule} />
         </View>
       ) : (

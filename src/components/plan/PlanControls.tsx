@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ACTIVITY_ICONS } from '../../constants/activityIcons';
 import { useRouteClock } from '../../hooks/plan/useRouteClock';
 import { useSaveRoutePlan } from '../../hooks/queries/useSaveRoutePlan';
+import type { PlanChanges } from '../../services/saveRoutePlan';
 import type { Activity } from '../../types/route';
 import { Chip } from '../common/Chip';
 import type { PlanProps } from './PlanProps';
@@ -20,9 +21,8 @@ export function PlanControls({ detail, plan }: Omit<PlanProps, 'weather'>): Reac
   const startText =
     plan.schedule && `${formatDay(plan.schedule.startMs)} ${formatTime(plan.schedule.startMs)}`;
 
-  async function handleStartChange(startMs: number | null): Promise<void> {
-    const plannedStartAt = startMs === null ? null : new Date(startMs).toISOString();
-    if (await savePlan({ plannedStartAt })) {
+  async function handleStartChange(changes: PlanChanges): Promise<void> {
+    if (await savePlan(changes)) {
       setIsChoosingStart(false);
     }
   }

@@ -1,16 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getLastCoordinate } from '../../geometry/points';
 import { useRouteClock } from '../../hooks/plan/useRouteClock';
 import type { RoutePlan } from '../../hooks/plan/useRoutePlan';
 import { computeDaylight } from '../../planning/computeDaylight';
-import { getArrivalMs, type Schedule } from '../../planning/timeline';
-import type { RoutePath } from '../../types/geometry';
+import { getLastLeg, type Schedule } from '../../planning/schedule';
 import { Figure } from '../common/Figure';
 
 interface ScheduleFiguresProps {
-  path: RoutePath;
   plan: RoutePlan;
   schedule: Schedule;
   size?: 'large' | 'small';
@@ -19,7 +16,6 @@ interface ScheduleFiguresProps {
 
 /** A row of firstFigure, the finish time and the sunset. */
 export function ScheduleFigures({
-  path,
   plan,
   schedule,
   size,
@@ -27,9 +23,9 @@ export function ScheduleFigures({
 }: ScheduleFiguresProps): ReactElement {
   const { t } = useTranslation();
   const { formatOtherDay, formatTime } = useRouteClock(plan);
-  const finishMs = getArrivalMs(schedule, path.distanceM);
+  const { finishCoordinate, startMs, finishMs } = getLastLeg(schedule);
   const finishDay = formatOtherDay(finishMs, schedule.startMs);
-  const { sunsetMs } = computeDaylight(getLastCoordinate(path), schedule.startMs, finishMs);
+  const { sunsetMs } = computeDaylight(finishCoordinate, startMs, finishMs);
   return (
     <View style={styles.figures}>
       <Figure {...firstFigure} size={size} style={styles.figure} />

@@ -2,9 +2,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useFormatter } from '../../context/SettingsContext';
+import { useGroupPerDayDraft } from '../../hooks/plan/useGroupPerDayDraft';
+import { useSchedule } from '../../hooks/plan/useSchedule';
 import { useStartTimeDraft } from '../../hooks/plan/useStartTimeDraft';
+import type { PlanChanges } from '../../services/saveRoutePlan';
 import { ButtonPair } from '../common/ButtonPair';
+import { Card } from '../common/Card';
 import { Sheet } from '../common/Sheet';
+import { SwitchRow } from '../common/SwitchRow';
 import type { PlanProps } from './PlanProps';
 import { ScheduleFigures } from './ScheduleFigures';
 import { StartTimePicker } from './StartTimePicker';
@@ -13,8 +18,7 @@ import { StartTimePicker } from './StartTimePicker';
 const MIN_FOOTER_FIGURES_WINDOW_HEIGHT = 500;
 
 interface StartTimeSheetProps extends Omit<PlanProps, 'weather'> {
-  /** Receives null to remove the start time. */
-  onChange: (startMs: number | null) => void;
+  onChange: (changes: PlanChanges) => void;
   onClose: () => void;
 }
 
@@ -30,14 +34,21 @@ export function StartTimeSheet({
   const hasFooterFigures = height >= MIN_FOOTER_FIGURES_WINDOW_HEIGHT * fontScale;
   const draft = useStartTimeDraft(plan);
   const { startMs } = draft;
+  const { timeline, timeZone } = plan;
+  const groupPerDay = useGroupPerDayDraft(detail, plan);
+  const isOneGroupPerDay = groupPerDay.isOn;
+  const schedule = useSchedule(detail, timeline, { startMs, timeZone, isOneGroupPerDay });
 
-  const figures = plan.timeline && (
+  function handleSave(): void {
+    onChange({ plannedStartAt: new Date(startMs).toISOString(), isOneGroupPerDay });
+  }
+
+  const figures = schedule && (
     <ScheduleFigures
-      path={detail.path}
       plan={plan}
-      schedule={{ startMs, timeline: plan.timeline }}
+      schedule={schedule}
       size="small"
-      firstFigure={{ label: t('plan.start'), value: formatTime(startMs, plan.timeZone) }}
+      firstFigure={{ label: t('plan.start'), value: formatTime(startMs, timeZone) }}
     />
   );
   const footer = (
@@ -45,16 +56,27 @@ export function StartTimeSheet({
       {hasFooterFigures && figures}
       <ButtonPair
         label={t('common.save')}
-        onPress={() => onChange(startMs)}
+        onPress={handleSave}
         cancelLabel={plan.schedule ? t('plan.startTime.remove') : undefined}
-        onCancel={plan.schedule ? () => onChange(null) : onClose}
+        onCancel={plan.schedule ? () => onChange({ plannedStartAt: null }) : onClose}
       />
     </View>
   );
 
   return (
     <Sheet title={t('plan.startTime.title')} footer={footer} onClose={onClose}>
-      <StartTimePicker draft={draft} timeZone={plan.timeZone} />
+      <StartTimePicker draft={draft} timeZone={timeZone} />
+      {groupPerDay.isAvailable && (
+        <Card>
+          <SwitchRow
+            icon="bed-outline"
+            title={t('plan.startTime.groupPerDay')}
+            subtitle={t('plan.startTime.groupPerDayHint')}
+            isOn={isOneGroupPerDay}
+            onChange={groupPerDay.setIsOn}
+          />
+        </Card>
+      )}
       {!hasFooterFigures && figures}
     </Sheet>
   );

@@ -1,11 +1,13 @@
 import { getCoordinate } from '../../geometry/points';
 import type { Pace } from '../../planning/pace';
+import type { Schedule } from '../../planning/schedule';
 import { getUpcomingStartMs } from '../../planning/startTime';
-import type { Schedule, Timeline } from '../../planning/timeline';
+import type { Timeline } from '../../planning/timeline';
 import { findTimeZone } from '../../planning/timeZones';
 import type { RouteDetail } from '../../types/route';
 import { useCurrentTime } from './useCurrentTime';
 import { usePace } from './usePace';
+import { useSchedule } from './useSchedule';
 import { useTimeline } from './useTimeline';
 
 export interface RoutePlan {
@@ -26,11 +28,8 @@ export function useRoutePlan(detail: RouteDetail): RoutePlan {
   const nowMs = useCurrentTime();
   const startMs = path.distanceM > 0 ? getUpcomingStartMs(route.plannedStartAt, nowMs) : null;
   const origin = path.pointCount > 0 ? getCoordinate(path, 0) : waypoints.at(0);
-  return {
-    pace,
-    timeline,
-    schedule: timeline && startMs !== null ? { startMs, timeline } : null,
-    timeZone: origin ? findTimeZone(origin) : 'UTC',
-    nowMs,
-  };
+  const timeZone = origin ? findTimeZone(origin) : 'UTC';
+  const { isOneGroupPerDay } = route;
+  const schedule = useSchedule(detail, timeline, { startMs, timeZone, isOneGroupPerDay });
+  return { pace, timeline, schedule, timeZone, nowMs };
 }

@@ -19,7 +19,8 @@ function parseTime(time: string) {
 }
 
 function getHalfwayHour(startTime: string, sample = buildWeatherSample()) {
-  const schedule = { startMs: parseTime(startTime), timeline: TIMELINE };
+  const startMs = parseTime(startTime);
+  const schedule = { startMs, timeline: TIMELINE, legs: [{ startMs, startM: 0, endM: 10_000 }] };
   return getLocationForecast(HALFWAY, sample, schedule, parseTime('00:00')).hour;
 }
 

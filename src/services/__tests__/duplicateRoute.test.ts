@@ -31,6 +31,13 @@ it('stores the same content under the new name', async () => {
   });
 });
 
+it('copies the plan', async () => {
+  const plan = { plannedStartAt: '2027-06-12T07:00:00.000Z', isOneGroupPerDay: true };
+  const planned = { ...source, route: { ...source.route, ...plan } };
+  const { id } = await duplicateRoute(storage, planned, 'Copy');
+  expect((await requireRouteDetail(storage, id)).route).toMatchObject(plan);
+});
+
 it('keeps its original when the source is deleted', async () => {
   const copy = await duplicateRoute(storage, source, 'Copy');
   await deleteRoutes(storage, [source.route]);

@@ -35,6 +35,8 @@ export const plan = {
     hour: 'Hour',
     minute: 'Minutes',
     timeZone: 'Local time on the route ({{timeZone}})',
+    groupPerDay: 'One stage a day',
+    groupPerDayHint: 'Start at this time every day',
     remove: 'Remove',
   },
   climbs: {

@@ -37,6 +37,8 @@ export const plan: Translation['plan'] = {
     hour: 'Hora',
     minute: 'Minutos',
     timeZone: 'Hora local de la ruta ({{timeZone}})',
+    groupPerDay: 'Una etapa por día',
+    groupPerDayHint: 'Sal a esta hora cada día',
     remove: 'Quitar',
   },
   climbs: {

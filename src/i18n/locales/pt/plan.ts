@@ -37,6 +37,8 @@ export const plan: Translation['plan'] = {
     hour: 'Hora',
     minute: 'Minutos',
     timeZone: 'Horário local da rota ({{timeZone}})',
+    groupPerDay: 'Uma etapa por dia',
+    groupPerDayHint: 'Saia neste horário todos os dias',
     remove: 'Remover',
   },
   climbs: {
