@@ -1,4 +1,9 @@
-import { open, type NitroSQLiteConnection, type Transaction } from 'react-native-nitro-sqlite';
+import {
+  NitroSQLite,
+  open,
+  type NitroSQLiteConnection,
+  type Transaction,
+} from 'react-native-nitro-sqlite';
 import type { Database, SqlValue } from '../Database';
 import { DATA_DIRECTORY_NAME } from './nativeFileSystem';
 
@@ -13,6 +18,16 @@ async function executeStatement<Row>(
   return rows._array as Row[];
 }
 
+function openConnection(): NitroSQLiteConnection {
+  try {
+    // The native connection outlives a JavaScript reload, and open() throws while it exists.
+    NitroSQLite.native.close(DATABASE_FILE_NAME);
+  } catch {
+    // close() throws in a new process, which has no connection.
+  }
+  return open({ name: DATABASE_FILE_NAME, location: DATA_DIRECTORY_NAME });
+}
+
 export function createNativeDatabase(): Database {
   let connection: NitroSQLiteConnection | null = null;
 
@@ -25,7 +40,7 @@ export function createNativeDatabase(): Database {
 
   return {
     async open() {
-      connection ??= open({ name: DATABASE_FILE_NAME, location: DATA_DIRECTORY_NAME });
+      connection ??= openConnection();
       // Before Android 13 SQLite finds no temporary directory, and a large statement would fail.
       await executeStatement(connection, 'PRAGMA temp_store = MEMORY');
     },

@@ -7,9 +7,28 @@ const mockConnection = {
   executeAsync: jest.fn(async () => ({ rows: { _array: [{ id: 1 }] } })),
   transaction: jest.fn(work => work(mockTransaction)),
 };
+let mockHasNativeConnection = false;
 
 jest.mock('react-native-fs', () => ({ DocumentDirectoryPath: '/app/Documents' }));
-jest.mock('react-native-nitro-sqlite', () => ({ open: jest.fn(() => mockConnection) }));
+jest.mock('react-native-nitro-sqlite', () => ({
+  open: jest.fn(() => {
+    if (mockHasNativeConnection) {
+      throw new Error('Database crestline.sqlite is already open');
+    }
+    mockHasNativeConnection = true;
+    return mockConnection;
+  }),
+  NitroSQLite: {
+    native: {
+      close() {
+        if (!mockHasNativeConnection) {
+          throw new Error('crestline.sqlite is not open');
+        }
+        mockHasNativeConnection = false;
+      },
+    },
+  },
+}));
 
 async function openDatabase() {
   const database = createNativeDatabase();
@@ -17,7 +36,10 @@ async function openDatabase() {
   return database;
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.clearAllMocks();
+  mockHasNativeConnection = false;
+});
 
 it('opens the file inside dataDirectory', async () => {
   await openDatabase();
@@ -34,6 +56,12 @@ it('opens one connection when open is called twice', async () => {
   const database = await openDatabase();
   await database.open();
   expect(open).toHaveBeenCalledTimes(1);
+});
+
+it('opens after a JavaScript reload, which leaves the native connection open', async () => {
+  await openDatabase();
+  const reloadedDatabase = await openDatabase();
+  expect(await reloadedDatabase.execute('SELECT 1')).toEqual([{ id: 1 }]);
 });
 
 it('can retry after a failed open', async () => {
