@@ -53,7 +53,7 @@ export async function createTestAdapters(preferences: Partial<LocalePreferences>
       saveFile: jest.fn<Promise<boolean>, [OutgoingFile]>().mockResolvedValue(true),
     },
     incomingFiles: new FakeIncomingFiles(),
-    shareSheet: { shareFile: jest.fn<Promise<void>, [OutgoingFile]>().mockResolvedValue() },
+    shareSheet: { shareFile: jest.fn<Promise<boolean>, [OutgoingFile]>().mockResolvedValue(true) },
     connectivity: new FakeConnectivity(),
     weatherSource: new FakeWeatherSource(),
     haptics: { playEffect: jest.fn() },

@@ -15,9 +15,10 @@ export async function createPreviewAdapters(
     return [...(files ?? [])].map(file => fileSystem.addExternalFile(file.name, file));
   }
 
-  async function downloadFile({ path, name, mimeType }: OutgoingFile): Promise<void> {
+  async function downloadFile({ path, name, mimeType }: OutgoingFile): Promise<boolean> {
     const href = URL.createObjectURL(new Blob([fileSystem.getFile(path)], { type: mimeType }));
     Object.assign(document.createElement('a'), { href, download: name }).click();
+    return true;
   }
 
   return {
@@ -25,7 +26,7 @@ export async function createPreviewAdapters(
     fileSystem,
     documentPicker: {
       pickFiles: async () => addFiles(await openFileInput()),
-      saveFile: file => downloadFile(file).then(() => true),
+      saveFile: downloadFile,
     },
     // Dropping files on the page acts as sharing them from another app.
     incomingFiles: {

@@ -36,6 +36,9 @@ export interface IncomingFiles {
 }
 
 export interface ShareSheet {
-  /** Also resolves when the user dismisses the sheet. */
-  shareFile(file: OutgoingFile): Promise<void>;
+  /**
+   * Resolves with true when the system confirms the share. Android reports most completed shares
+   * like a dismissal, so false does not mean that the file was not sent.
+   */
+  shareFile(file: OutgoingFile): Promise<boolean>;
 }

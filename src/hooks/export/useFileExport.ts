@@ -22,7 +22,10 @@ export interface FileExport {
   cancelExport: () => void;
 }
 
-/** Writes a file and passes it to the system, then calls onDone. Unmounting cancels the export. */
+/**
+ * Writes a file, passes it to the system, and calls onDone if the system confirms that it was shared
+ * or saved. Unmounting cancels the export.
+ */
 export function useFileExport(onDone: () => void): FileExport {
   const { documentPicker, haptics, shareSheet } = useAdapters();
   const { t } = useTranslation();
@@ -46,15 +49,16 @@ export function useFileExport(onDone: () => void): FileExport {
     }
   }
 
-  async function sendFile(file: OutgoingFile, destination: ExportDestination): Promise<void> {
+  async function sendFile(file: OutgoingFile, destination: ExportDestination): Promise<boolean> {
     if (destination === 'shareSheet') {
-      await shareSheet.shareFile(file);
-      onDone();
-    } else if (await documentPicker.saveFile(file)) {
+      return shareSheet.shareFile(file);
+    }
+    const isSaved = await documentPicker.saveFile(file);
+    if (isSaved) {
       haptics.playEffect('success');
       showSnackbar({ text: t('exporting.saved', { fileName: file.name }) });
-      onDone();
     }
+    return isSaved;
   }
 
   async function startExport(destination: ExportDestination, writeFile: WriteFile): Promise<void> {
@@ -68,7 +72,9 @@ export function useFileExport(onDone: () => void): FileExport {
     try {
       const file = await writeWithProgress(writeFile, controller.signal);
       throwIfAborted(controller.signal);
-      await sendFile(file, destination);
+      if (await sendFile(file, destination)) {
+        onDone();
+      }
     } catch {
       setHasFailed(!controller.signal.aborted);
     } finally {

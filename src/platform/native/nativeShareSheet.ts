@@ -4,6 +4,8 @@ import { encodeFileUrl } from './fileUrls';
 
 export const nativeShareSheet: ShareSheet = {
   async shareFile({ path, mimeType }) {
-    await Share.open({ url: encodeFileUrl(path), type: mimeType, failOnCancel: false });
+    const url = encodeFileUrl(path);
+    const { success } = await Share.open({ url, type: mimeType, failOnCancel: false });
+    return success;
   },
 };

@@ -49,6 +49,16 @@ it('exports once for a double tap', async () => {
   expect(adapters.fileSystem.listFiles(adapters.fileSystem.temporaryDirectory)).toHaveLength(1);
 });
 
+it('keeps the typed name when the share sheet is dismissed', async () => {
+  const adapters = await openExportSheet();
+  adapters.shareSheet.shareFile.mockResolvedValue(false);
+  await fillField('File name', 'Sunday');
+  await pressControl('Export');
+  await readSharedFile(adapters);
+  await pressControl('Save to files');
+  expect(await screen.findByText('Saved “Sunday.gpx”')).toBeOnTheScreen();
+});
+
 it('shares the original file under its original name', async () => {
   const adapters = await openExportSheet();
   await pressControl('Share original file');
