@@ -4,10 +4,13 @@ import {
   pick,
   saveDocuments,
   types,
+  type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
+import { v4 as createUuid } from 'uuid';
 import type { DocumentPicker, ExternalFile, OutgoingFile } from '../fileExchange';
 import { decodeFileUrl, encodeFileUrl } from './fileUrls';
+import { nativeFileSystem } from './nativeFileSystem';
 import { resolveContentUris } from './resolveContentUris';
 
 /** IN_PROGRESS answers a second tap while the first picker is still open. */
@@ -18,6 +21,22 @@ function ignoreCancellation(error: unknown): null {
     return null;
   }
   throw error;
+}
+
+/**
+ * iOS deletes the picker's copies after about a minute, before a long batch reaches its last file.
+ * This moves a copy into temporaryDirectory.
+ */
+async function retainPickedCopy(document: DocumentPickerResponse): Promise<ExternalFile> {
+  // A package has no name or size.
+  const metadata = { name: document.name ?? null, sizeBytes: document.size ?? null };
+  const path = `${nativeFileSystem.temporaryDirectory}/${createUuid()}`;
+  try {
+    await nativeFileSystem.moveFile(decodeFileUrl(document.uri), path);
+    return { ...metadata, path, isTemporaryCopy: true };
+  } catch {
+    return { ...metadata, path: null, isTemporaryCopy: false };
+  }
 }
 
 async function pickFiles(): Promise<ExternalFile[]> {
@@ -33,13 +52,8 @@ async function pickFiles(): Promise<ExternalFile[]> {
   if (Platform.OS === 'android') {
     return resolveContentUris(documents.map(({ uri }) => uri));
   }
-  // In import mode, iOS returns copies in the app's tmp directory. A package has no name or size.
-  return documents.map(({ uri, name, size }) => ({
-    path: decodeFileUrl(uri),
-    name: name ?? null,
-    sizeBytes: size ?? null,
-    isTemporaryCopy: true,
-  }));
+  await nativeFileSystem.makeDirectory(nativeFileSystem.temporaryDirectory);
+  return Promise.all(documents.map(retainPickedCopy));
 }
 
 async function saveFile({ path, name, mimeType }: OutgoingFile): Promise<boolean> {

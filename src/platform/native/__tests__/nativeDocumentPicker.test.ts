@@ -1,4 +1,5 @@
 import { Platform, TurboModuleRegistry } from 'react-native';
+import RNFS from 'react-native-fs';
 import { nativeDocumentPicker } from '../nativeDocumentPicker';
 
 // Only the native modules are mocked, so the library's own option checks and error codes apply.
@@ -10,6 +11,11 @@ jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
   };
   return { ...actual, getEnforcing: (name: string) => modules[name] ?? actual.getEnforcing(name) };
 });
+jest.mock('react-native-fs', () => ({
+  CachesDirectoryPath: '/app/Caches',
+  mkdir: jest.fn(),
+  moveFile: jest.fn(),
+}));
 
 const picker = TurboModuleRegistry.getEnforcing<Record<string, jest.Mock>>('RNDocumentPicker');
 const contentUris = TurboModuleRegistry.getEnforcing<Record<string, jest.Mock>>('ContentUris');
@@ -27,18 +33,25 @@ describe('pickFiles', () => {
     );
   });
 
-  it('returns an iOS document as a temporary copy with a decoded path', async () => {
-    picker.pick.mockResolvedValue([
-      { uri: 'file:///private/var/app/tmp/K%C3%BChtai%20%231.gpx', name: 'Kühtai #1.gpx', size: 9 },
-    ]);
+  it('moves an iOS copy out of tmp, where the system deletes it', async () => {
+    picker.pick.mockResolvedValue([{ uri: 'file:///private/var/app/tmp/K%C3%BChtai%20%231.gpx' }]);
+    const [{ path }] = await nativeDocumentPicker.pickFiles();
+    expect(RNFS.moveFile).toHaveBeenLastCalledWith('/var/app/tmp/Kühtai #1.gpx', path);
+  });
+
+  it('returns an iOS document as a temporary copy with its name and size', async () => {
+    picker.pick.mockResolvedValue([{ uri: 'file:///tmp/a.gpx', name: 'a.gpx', size: 9 }]);
+    const path = expect.stringMatching('^/app/Caches/transfers/');
     expect(await nativeDocumentPicker.pickFiles()).toEqual([
-      {
-        path: '/var/app/tmp/Kühtai #1.gpx',
-        name: 'Kühtai #1.gpx',
-        sizeBytes: 9,
-        isTemporaryCopy: true,
-      },
+      { path, name: 'a.gpx', sizeBytes: 9, isTemporaryCopy: true },
     ]);
+  });
+
+  it('gives a path only to the iOS copies that could be moved', async () => {
+    picker.pick.mockResolvedValue([{ uri: 'file:///tmp/a.gpx' }, { uri: 'file:///tmp/b.gpx' }]);
+    jest.mocked(RNFS.moveFile).mockRejectedValueOnce(new Error('ENOENT'));
+    const files = await nativeDocumentPicker.pickFiles();
+    expect(files.map(file => file.path)).toEqual([null, expect.any(String)]);
   });
 
   it('gives a path only to the Android URIs that the native module accepts', async () => {
