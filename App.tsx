@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppLayers } from './src/components/app/AppLayers';
@@ -29,7 +28,6 @@ export function App({ adapters }: AppProps): ReactElement {
         <AdaptersContext value={adapters}>
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>
-              <StatusBar barStyle="light-content" />
               <SystemThemeProvider>
                 <ErrorBoundary FallbackComponent={RenderErrorFallback}>
                   <StartupGate>

@@ -1,5 +1,8 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { ImportFlow } from '../components/import/ImportFlow';
 import { LibraryScreen } from '../screens/LibraryScreen';
@@ -14,8 +17,13 @@ import type { ScreenParams } from './screenParams';
 
 const Stack = createNativeStackNavigator<ScreenParams>();
 
-// From iOS 26 the back swipe starts anywhere by default, which would take drags from the map.
-const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  headerShown: false,
+  // From iOS 26 the back swipe starts anywhere by default, which would take drags from the map.
+  fullScreenGestureEnabled: false,
+  // React Native's StatusBar has no effect in an app built with the iOS 27 SDK.
+  statusBarStyle: 'light',
+};
 
 export function RootNavigator(): ReactElement {
   const { isDark } = useTheme();

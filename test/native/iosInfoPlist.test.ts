@@ -35,6 +35,10 @@ it("receives a copy of a shared file, never the user's original", () => {
   expect(infoPlist.LSSupportsOpeningDocumentsInPlace).toBe(false);
 });
 
+it("leaves the status bar to view controllers, as the navigator's statusBarStyle requires", () => {
+  expect(infoPlist.UIViewControllerBasedStatusBarAppearance).toBe(true);
+});
+
 it('runs one scene through SceneDelegate', () => {
   expect(infoPlist.UIApplicationSceneManifest).toMatchObject({
     UIApplicationSupportsMultipleScenes: false,
