@@ -1,18 +1,12 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useModalStore } from '../../stores/modalStore';
 import { hideSnackbar, useSnackbarStore } from '../../stores/snackbarStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import {
-  FLOATING_SHADOW,
-  MAX_CONTENT_WIDTH,
-  MIN_TOUCH_SIZE,
-  MOTION_DURATION_MS,
-  RADII,
-} from '../../theme/metrics';
+import { FLOATING_SHADOW, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
+import { FadeInView } from '../common/FadeInView';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -52,10 +46,7 @@ export function Snackbar(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.layer}>
       <View style={styles.visibleArea}>
         {message && !hasLaterModal && (
-          <Animated.View
-            entering={FadeIn.duration(MOTION_DURATION_MS)}
-            style={[styles.slot, { left: insets.left, right: insets.right }, position]}
-          >
+          <FadeInView style={[styles.slot, { left: insets.left, right: insets.right }, position]}>
             <View style={styles.bar}>
               {message.isError && <Icon name="alert-circle" size={20} color="onInverseSurface" />}
               <Text
@@ -80,7 +71,7 @@ export function Snackbar(): ReactElement {
                 </Touchable>
               )}
             </View>
-          </Animated.View>
+          </FadeInView>
         )}
       </View>
     </KeyboardAvoidingView>

@@ -1,11 +1,12 @@
 import { Portal } from '@gorhom/portal';
 import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
-import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useBackButton } from '../../hooks/useBackButton';
 import { registerModal, useModalStore } from '../../stores/modalStore';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MOTION_DURATION_MS } from '../../theme/metrics';
+import { FadeInView } from './FadeInView';
 
 export interface ModalLayerProps {
   /** Called for a press on the scrim, Android's back button and VoiceOver's escape gesture. */
@@ -38,19 +39,20 @@ export function ModalLayer({ onDismiss, hasPendingWork, children }: ModalLayerPr
         key={modalId}
         aria-hidden={!isTopmost}
         onAccessibilityEscape={onDismiss}
-        entering={FadeIn.duration(MOTION_DURATION_MS)}
         exiting={FadeOut.duration(MOTION_DURATION_MS)}
         style={StyleSheet.absoluteFill}
       >
-        <Pressable
-          aria-hidden
-          focusable={false}
-          onPress={() => (hasPendingWork ? Keyboard.dismiss() : onDismiss())}
-          style={styles.scrim}
-        />
-        <KeyboardAvoidingView behavior="padding" style={styles.content}>
-          {children}
-        </KeyboardAvoidingView>
+        <FadeInView style={StyleSheet.absoluteFill}>
+          <Pressable
+            aria-hidden
+            focusable={false}
+            onPress={() => (hasPendingWork ? Keyboard.dismiss() : onDismiss())}
+            style={styles.scrim}
+          />
+          <KeyboardAvoidingView behavior="padding" style={styles.content}>
+            {children}
+          </KeyboardAvoidingView>
+        </FadeInView>
       </Animated.View>
     </Portal>
   );
