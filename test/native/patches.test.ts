@@ -15,6 +15,12 @@ it("replaces nil values before MapLibre's iOS log module builds its event", () =
   ).toContain('@"tag" : filePath ?: @"", @"message" : message ?: @""');
 });
 
+it('initializes MapLibre before its Android offline module runs migrations', () => {
+  expect(readText(`${MAPLIBRE_KOTLIN_DIRECTORY}/modules/MLRNOfflineModule.kt`)).toMatch(
+    /MapLibre\.getInstance\(context\)\s+runMigrations\(\)/,
+  );
+});
+
 it("queues MapLibre's first Android offline call behind its initialization", () => {
   expect(readText(`${MAPLIBRE_KOTLIN_DIRECTORY}/modules/MLRNOfflineModule.kt`)).toMatch(
     /fun getPacks[^}]+runOnUiQueueThread/,
