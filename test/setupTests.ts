@@ -6,7 +6,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-/** @gorhom/bottom-sheet passes dependency arrays to Reanimated and asks for native view tags. */
+/**
+ * @gorhom/bottom-sheet passes dependency arrays to Reanimated, which ignores them on a phone. It
+ * also asks for a native view tag, which the test renderer does not have.
+ */
 const BOTTOM_SHEET_WARNING_PATTERN = /Dependencies should only be used|scrollable node handle id/;
 
 // Any other console error or warning fails the test. A test that expects one mocks the method itself.
