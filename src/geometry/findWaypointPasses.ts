@@ -1,11 +1,10 @@
 import type { RoutePath } from '../types/geometry';
 import type { Waypoint } from '../types/route';
-import { forEachChunk } from '../utils/scheduler';
+import { yieldIfDue } from '../utils/scheduler';
 import { findPasses, type Pass } from './findPasses';
 
 /** A waypoint this close to the line is along the route. */
 const PASS_RADIUS_M = 100;
-const WAYPOINTS_PER_CHUNK = 10;
 
 export interface WaypointPass extends Pass {
   waypoint: Waypoint;
@@ -17,16 +16,11 @@ export async function findWaypointPasses(
   waypoints: Waypoint[],
 ): Promise<WaypointPass[]> {
   const passes: WaypointPass[] = [];
-  await forEachChunk(
-    waypoints.length,
-    (start, end) => {
-      for (const waypoint of waypoints.slice(start, end)) {
-        for (const pass of findPasses(path, waypoint, PASS_RADIUS_M)) {
-          passes.push({ ...pass, waypoint });
-        }
-      }
-    },
-    WAYPOINTS_PER_CHUNK,
-  );
+  for (const waypoint of waypoints) {
+    for (const pass of findPasses(path, waypoint, PASS_RADIUS_M)) {
+      passes.push({ ...pass, waypoint });
+    }
+    await yieldIfDue();
+  }
   return passes.sort((first, second) => first.distanceM - second.distanceM);
 }

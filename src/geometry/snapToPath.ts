@@ -1,4 +1,5 @@
-import type { Coordinate, RoutePath } from '../types/geometry';
+import { bisector } from 'd3-array';
+import type { Coordinate, PathSpan, RoutePath } from '../types/geometry';
 import { findEdgeApproach, type Pass } from './findPasses';
 import { findPointIndex, findSpan } from './pathLookup';
 import { createLocalProjection } from './projection';
@@ -27,16 +28,21 @@ export function snapToPath(
 ): number {
   const project = createLocalProjection(target);
   const travelWeight = TRAVEL_WEIGHTS[gesture];
+  const currentM = path.cumDist[currentIndex];
 
   function computeCost({ offsetM, distanceM }: Pass): number {
-    const directM = Math.abs(distanceM - path.cumDist[currentIndex]);
+    const directM = Math.abs(distanceM - currentM);
     const travelM = wrapsAround ? Math.min(directM, path.distanceM - directM) : directM;
     return offsetM + travelWeight * travelM;
   }
 
   let best = findEdgeApproach(path, findSpan(path, currentIndex), currentIndex, project);
   let bestCost = computeCost(best);
-  for (const span of path.spans) {
+  // Beyond reachM, the travel alone costs more than staying.
+  const reachM = bestCost / travelWeight;
+  const canWrap = wrapsAround && reachM >= Math.min(currentM, path.distanceM - currentM);
+  const spans = canWrap ? path.spans : selectSpans(path, currentM - reachM, currentM + reachM);
+  for (const span of spans) {
     let index = span.startIndex;
     while (index < span.endIndex) {
       const approach = findEdgeApproach(path, span, index, project);
@@ -51,4 +57,12 @@ export function snapToPath(
     }
   }
   return best.pointIndex;
+}
+
+/** Returns the spans that overlap the distances from startM to endM. */
+function selectSpans({ spans, cumDist }: RoutePath, startM: number, endM: number): PathSpan[] {
+  return spans.slice(
+    bisector((span: PathSpan) => cumDist[span.endIndex]).left(spans, startM),
+    bisector((span: PathSpan) => cumDist[span.startIndex]).right(spans, endM),
+  );
 }

@@ -20,6 +20,13 @@ function buildCirclePath() {
   return buildPath(buildSegment(range(361).map(getCircleCoordinate)));
 }
 
+/** Has 36 segments of 10 degrees, each with 11 points. */
+function buildSegmentedCirclePath() {
+  const buildArc = (startDeg: number) =>
+    buildSegment(range(startDeg, startDeg + 11).map(getCircleCoordinate));
+  return buildPath(...range(0, 360, 10).map(buildArc));
+}
+
 it('snaps to the nearer end of the edge under the touch', async () => {
   const path = await buildPath(buildMeridianSegment([0, 100, 200, 300]));
   expect(snapToPath(path, offsetCoordinate(170, 20), { currentIndex: 0, gesture: 'drag' })).toBe(2);
@@ -54,6 +61,20 @@ it('crosses the gap between two segments', async () => {
     buildMeridianSegment([9000, 9100, 9200]),
   );
   expect(snapToPath(path, offsetCoordinate(9100), { currentIndex: 0, gesture: 'drag' })).toBe(3);
+});
+
+it.each([
+  [150, 165],
+  [210, 231],
+])('drags across several segments to %d degrees', async (angleDeg, expectedIndex) => {
+  const target = getCircleCoordinate(angleDeg + 0.2);
+  const options = { currentIndex: 198, gesture: 'drag' } as const;
+  expect(snapToPath(await buildSegmentedCirclePath(), target, options)).toBe(expectedIndex);
+});
+
+it('drags from the first segment of a loop onto its last with wrapsAround', async () => {
+  const options = { currentIndex: 0, gesture: 'drag', wrapsAround: true } as const;
+  expect(snapToPath(await buildSegmentedCirclePath(), getCircleCoordinate(355), options)).toBe(390);
 });
 
 it('does not drag from the start of a loop onto its end', async () => {
