@@ -8,7 +8,7 @@ import type { Segment, SegmentKind } from '../types/route';
 import { forEachChunk } from '../utils/scheduler';
 import { serializePosition } from './geoJsonText';
 
-export const MAX_UNSIMPLIFIED_POINT_COUNT = 50_000;
+const MAX_UNSIMPLIFIED_POINT_COUNT = 50_000;
 const SIMPLIFICATION_TOLERANCE_M = 2;
 const SERIALIZATION_CHUNK_SIZE = 2_000;
 

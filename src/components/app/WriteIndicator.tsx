@@ -1,29 +1,22 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsSlow } from '../../hooks/useIsSlow';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
 
-/** A quicker write finishes without the indicator flashing. */
-const APPEARANCE_DELAY_MS = 250;
-
-/** Blocks input while it is mounted and shows progress once the write has taken a while. */
+/** Blocks touches and the back button while it is mounted, and shows progress for a slow write. */
 export function WriteIndicator(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const [isVisible, setIsVisible] = useState(false);
+  const isVisible = useIsSlow(true);
   useAnnouncement(isVisible ? t('common.saving') : null);
-  useBackButton(() => setIsVisible(true));
-
-  useEffect(() => {
-    const timeout = setTimeout(() => setIsVisible(true), APPEARANCE_DELAY_MS);
-    return () => clearTimeout(timeout);
-  }, []);
+  useBackButton(() => undefined);
 
   return (
     <View collapsable={false} style={[styles.layer, isVisible && styles.scrim]}>

@@ -8,8 +8,8 @@ import { usePointSources } from '../../hooks/map/usePointSources';
 import { useRouteCamera } from '../../hooks/map/useRouteCamera';
 import { useRouteMarkers, type MarkerOptions } from '../../hooks/map/useRouteMarkers';
 import { useTileError } from '../../hooks/map/useTileError';
+import { useIsSlow } from '../../hooks/useIsSlow';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { MAX_UNSIMPLIFIED_POINT_COUNT } from '../../map/displayLines';
 import type { EdgePadding } from '../../map/MapViewProps';
 import { wrapCoordinate } from '../../map/mercator';
 import { findPressedWaypoint } from '../../map/waypointPlacement';
@@ -57,7 +57,8 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   );
   const viewport = { ...camera, ...size };
   const zoomLevel = Math.floor(camera.zoom);
-  const lineSources = useLineSources(props, zoomLevel);
+  const { lineSources, isBuildingLines } = useLineSources(props, zoomLevel);
+  const isDrawing = useIsSlow(isBuildingLines);
   const pointSources = usePointSources(showsArrows ? path : null, waypoints, zoomLevel);
   const markers = useRouteMarkers(props, path, waypoints, viewport);
 
@@ -96,7 +97,7 @@ export function RouteMap(props: RouteMapProps): ReactElement {
         stats={route.stats}
         camera={camera}
         insets={insets}
-        isDrawing={lineSources.length === 0 && route.pointCount > MAX_UNSIMPLIFIED_POINT_COUNT}
+        isDrawing={isDrawing}
         hasTileError={hasTileError}
         onFitRoute={() => {
           fitRoute();

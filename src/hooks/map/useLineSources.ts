@@ -23,8 +23,13 @@ export interface LineOptions {
   keptRange?: IndexRange;
 }
 
-/** Returns the sources of the route's lines; none until the first one is built. */
-export function useLineSources(options: LineOptions, zoomLevel: number): MapSource[] {
+interface LineSources {
+  /** Empty until the first line is built, and the previous ones during a change of colouring. */
+  lineSources: MapSource[];
+  isBuildingLines: boolean;
+}
+
+export function useLineSources(options: LineOptions, zoomLevel: number): LineSources {
   const {
     detail,
     styleId,
@@ -45,7 +50,7 @@ export function useLineSources(options: LineOptions, zoomLevel: number): MapSour
     queryFn: () => buildDisplayLines(detail.segments, detail.path),
     throwOnError: true,
   });
-  const { data: geoJson } = useQuery({
+  const { data: geoJson, isFetching } = useQuery({
     queryKey: ['lineGeoJson', pathId, appearance],
     queryFn: lines ? () => buildLineGeoJson(lines, detail, appearance) : skipToken,
     placeholderData: keepPreviousData,
@@ -68,7 +73,10 @@ export function useLineSources(options: LineOptions, zoomLevel: number): MapSour
   );
   const highlightSources = useRangeSources('highlight', linePieces, highlightedRange, colors);
   const keptSources = useRangeSources('kept', linePieces, keptRange, colors);
-  return [...routeSources, ...highlightSources, ...keptSources];
+  return {
+    lineSources: [...routeSources, ...highlightSources, ...keptSources],
+    isBuildingLines: !lines || isFetching,
+  };
 }
 
 function useRangeSources(

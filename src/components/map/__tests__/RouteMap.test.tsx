@@ -14,6 +14,7 @@ import {
 import { buildGpxFixture } from '../../../../test/fixtures/buildGpxFixture';
 import { buildNorthboundPoints, offsetCoordinate } from '../../../../test/fixtures/buildSegments';
 import { expectFigure, pressControl, renderRoute } from '../../../../test/renderApp';
+import * as lineGeoJsonModule from '../../../map/buildLineGeoJson';
 import { GRADE_COLORS } from '../../../theme/gradeColors';
 
 /** 1 km north at 8%. */
@@ -42,6 +43,31 @@ describe('endpoints', () => {
 
     expect(screen.getByRole('img', { name: 'Start' })).toBeOnTheScreen();
     expect(screen.queryByRole('img', { name: 'Finish' })).toBeNull();
+  });
+});
+
+describe('a slow change of colouring', () => {
+  let resolveGeoJson: (geoJson: string) => void;
+
+  beforeEach(async () => {
+    await renderRoute(CLIMB_GPX);
+    await waitFor(() => expect(getMapFeatures('route-line')).toHaveLength(1));
+    jest
+      .spyOn(lineGeoJsonModule, 'buildLineGeoJson')
+      .mockReturnValueOnce(new Promise(resolve => (resolveGeoJson = resolve)));
+    await pressControl('Slope', 'switch');
+  });
+
+  it('shows progress', async () => {
+    expect(await screen.findByText('Drawing the route…')).toBeOnTheScreen();
+  });
+
+  it('hides the progress when the line is built', async () => {
+    await screen.findByText('Drawing the route…');
+
+    resolveGeoJson('{"type":"FeatureCollection","features":[]}');
+
+    await waitFor(() => expect(screen.queryByText('Drawing the route…')).toBeNull());
   });
 });
 
