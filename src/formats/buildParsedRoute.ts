@@ -3,7 +3,7 @@ import {
   MAX_ROUTE_NAME_LENGTH,
   MAX_WAYPOINT_NAME_LENGTH,
 } from '../constants/limits';
-import { isRepeatOfTracks } from '../geometry/isRepeatOfTracks';
+import { findRepeatsOfTracks } from '../geometry/findRepeatsOfTracks';
 import { ensureIncludedSegment } from '../geometry/segmentInclusion';
 import type { ParsedRoute } from '../types/parsedRoute';
 import type { SegmentDraft, WaypointDraft } from '../types/route';
@@ -82,11 +82,10 @@ async function buildSegments(
       segments.push({ kind: group.kind, name, groupIndex, isIncludedInStats: true, points });
     }
   }
-  const tracks = segments.filter(segment => segment.kind === 'track');
+  const repeats = await findRepeatsOfTracks(segments, task);
   for (const segment of segments) {
     segment.isIncludedInStats =
-      groups[segment.groupIndex].isIncludedInStats ?? !isRepeatOfTracks(segment, tracks);
-    await yieldOrCancel(task);
+      groups[segment.groupIndex].isIncludedInStats ?? !repeats.has(segment);
   }
   return ensureIncludedSegment(segments);
 }

@@ -1,10 +1,9 @@
-import { isRepeatOfTracks } from '../../geometry/isRepeatOfTracks';
+import { findRepeatsOfTracks } from '../../geometry/findRepeatsOfTracks';
 import { limitPoints } from '../../geometry/limitPoints';
 import { removeTimestamps } from '../../geometry/removeTimestamps';
 import type { ExportContent, ExportOptions } from '../../types/export';
 import type { SegmentDraft } from '../../types/route';
 import type { TaskOptions } from '../../types/task';
-import { yieldIfDue } from '../../utils/scheduler';
 
 export async function applyExportOptions(
   content: ExportContent,
@@ -13,7 +12,7 @@ export async function applyExportOptions(
 ): Promise<ExportContent> {
   let { segments, waypoints } = content;
   if (options.writesRoutesAsTracks) {
-    segments = await convertRoutesToTracks(segments);
+    segments = await convertRoutesToTracks(segments, task);
   }
   if (options.maxPointCount !== undefined) {
     segments = await limitPoints(segments, options.maxPointCount, task);
@@ -32,13 +31,12 @@ export async function applyExportOptions(
  * Omits the route segments that repeat a track, since a device would count the trip twice. One that
  * counts in the statistics stays: two merged loops share their ends and are different trips.
  */
-async function convertRoutesToTracks(segments: SegmentDraft[]): Promise<SegmentDraft[]> {
-  const tracks: SegmentDraft[] = [];
-  for (const segment of segments) {
-    if (segment.isIncludedInStats || !isRepeatOfTracks(segment, segments)) {
-      tracks.push({ ...segment, kind: 'track' });
-    }
-    await yieldIfDue();
-  }
-  return tracks;
+async function convertRoutesToTracks(
+  segments: SegmentDraft[],
+  task?: TaskOptions,
+): Promise<SegmentDraft[]> {
+  const repeats = await findRepeatsOfTracks(segments, task);
+  return segments
+    .filter(segment => segment.isIncludedInStats || !repeats.has(segment))
+    .map(segment => ({ ...segment, kind: 'track' }));
 }
