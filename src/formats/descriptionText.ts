@@ -1,4 +1,5 @@
 import { compile } from 'html-to-text';
+import { decodeCodeUnitReferences } from './xml/characterReferences';
 
 /** An end tag, a tag that needs none, or a character reference. `a < b` and `<a>` are not HTML. */
 const HTML_MARKUP = /<\/[a-z][a-z\d]*>|<(?:br|hr|img|li|p)[\s/>]|<a href|&#?[a-z\d]{2,8};/i;
@@ -36,7 +37,7 @@ export function escapeHtml(text: string): string {
 /** Converts a description that is HTML to plain text, and returns any other unchanged. */
 export function decodeDescription(description: string): string {
   const html = description.replace(IMAGE_TAG, '<img>').slice(0, MAX_HTML_LENGTH);
-  return HTML_MARKUP.test(html) ? convertHtml(html).trim() : description;
+  return HTML_MARKUP.test(html) ? convertHtml(decodeCodeUnitReferences(html)).trim() : description;
 }
 
 /** The inverse of decodeDescription: protects plain text that would be mistaken for HTML. */

@@ -11,6 +11,7 @@ describe('decodeDescription', () => {
   it.each([
     ['<b>Open</b> daily<br>8 to 6', 'Open daily\n8 to 6'],
     ['Caf&eacute; &amp; bar', 'Café & bar'],
+    ['<b>Top</b> &#55357;&#56832;', 'Top 😀'],
     ['<h1>Hut</h1><p>Open</p>', 'Hut\nOpen'],
     ['<table><tr><th>Beds</th><td>40</td></tr><tr><td>Water</td></tr></table>', 'Beds 40\nWater'],
     ['<a href="https://example.org">Book</a>', 'Book (https://example.org)'],
@@ -35,7 +36,15 @@ describe('encodeDescription', () => {
   });
 
   it('is undone by decodeDescription for any text', () => {
-    const unit = fc.constantFrom('<b>', '</b>', '</pre>', '<br>', '&amp;', ...'<>& \n\t\u00a0a🥾');
+    const unit = fc.constantFrom(
+      '<b>',
+      '</b>',
+      '</pre>',
+      '<br>',
+      '&amp;',
+      '&#55357;',
+      ...'<>& \n\t\u00a0a🥾',
+    );
     const property = fc.property(fc.string({ unit }), text => {
       expect(decodeDescription(encodeDescription(text.trim()))).toBe(text.trim());
     });

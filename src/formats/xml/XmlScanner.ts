@@ -9,15 +9,16 @@ const MAX_NAME_LENGTH = 256;
 const NAME = `[^ \\t\\r\\n<>/="'!?]+`;
 const ATTRIBUTE = `${SPACE}+${NAME}${SPACE}*=${SPACE}*(?:"[^<"]*"|'[^<']*')`;
 const TAG = new RegExp(`<(/?)(${NAME})(?:${ATTRIBUTE}){0,500}${SPACE}*(/?)>`, 'y');
-const INSTRUCTION = /<\?[^]{0,4096}?\?>/y;
-const DECLARATION = /<!(?:DOCTYPE|ELEMENT|ATTLIST|NOTATION)/y;
+const XML_DECLARATION = /<\?xml\s[^]{0,4096}?\?>/y;
+const DTD_DECLARATION = /<!(?:DOCTYPE|ELEMENT|ATTLIST|NOTATION)/y;
 const SECTIONS = [
-  { opening: '<!--', closing: '-->' },
-  { opening: '<![CDATA[', closing: ']]>' },
-];
+  { opening: '<!--', closing: '-->', kind: 'other' },
+  { opening: '<![CDATA[', closing: ']]>', kind: 'other' },
+  { opening: '<?', closing: '?>', kind: 'instruction' },
+] as const;
 
-/** 'startTag' includes `<a/>`; 'other' is a comment, CDATA, an instruction or a declaration. */
-type TokenKind = 'startTag' | 'endTag' | 'other' | 'invalid' | 'endOfText';
+/** 'startTag' includes `<a/>`; 'other' is a comment, CDATA or a declaration. */
+type TokenKind = 'startTag' | 'endTag' | 'instruction' | 'other' | 'invalid' | 'endOfText';
 
 /**
  * Steps through the markup of a document and tracks the open elements. It finds the positions at
@@ -85,17 +86,20 @@ export class XmlScanner {
 
   private readOtherMarkup(): TokenKind {
     const { text, tokenIndex } = this;
+    const isOutsideRoot = this.ancestors.length === 0;
+    if (this.matchToken(XML_DECLARATION) || (isOutsideRoot && this.matchToken(DTD_DECLARATION))) {
+      return 'other';
+    }
     const section = SECTIONS.find(({ opening }) => text.startsWith(opening, tokenIndex));
     if (section) {
       const closingIndex = text.indexOf(section.closing, tokenIndex + section.opening.length);
       this.position = closingIndex + section.closing.length;
-      return closingIndex === -1 ? 'invalid' : 'other';
+      return closingIndex === -1 ? 'invalid' : section.kind;
     }
     if (text.startsWith('<!ENTITY', tokenIndex)) {
       throw new ImportError('entityDeclaration');
     }
-    const isDeclaration = this.ancestors.length === 0 && this.matchToken(DECLARATION) !== null;
-    return isDeclaration || this.matchToken(INSTRUCTION) ? 'other' : 'invalid';
+    return 'invalid';
   }
 
   private matchToken(pattern: RegExp): RegExpExecArray | null {

@@ -1,5 +1,7 @@
 import { XMLParser } from 'fast-xml-parser';
 import { ImportError } from '../ImportError';
+import { decodeReferences } from './characterReferences';
+import { removeInstructions } from './removeInstructions';
 import { isElement, type XmlElement, type XmlNode } from './XmlElement';
 
 const TEXT_KEY = '#text';
@@ -19,7 +21,14 @@ const parser = new XMLParser({
   ignorePiTags: true,
   parseTagValue: false,
   trimValues: false,
-  htmlEntities: true,
+  // The decoder keeps no state, because a document that declares an entity is rejected.
+  entityDecoder: {
+    decode: decodeReferences,
+    addInputEntities: () => {},
+    reset: () => {},
+    setExternalEntities: () => {},
+    setXmlVersion: () => {},
+  },
   // No callback needs the path, which would be built as a string for every node.
   jPath: false,
 });
@@ -28,7 +37,7 @@ const parser = new XMLParser({
 export function parseXmlFragment(xml: string): XmlElement {
   let nodes: OrderedNode[];
   try {
-    nodes = parser.parse(xml, true);
+    nodes = parser.parse(removeInstructions(xml), true);
   } catch (error) {
     throw new ImportError('malformedXml', error);
   }

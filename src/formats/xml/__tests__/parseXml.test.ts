@@ -11,17 +11,30 @@ describe('parseXml', () => {
     ['true', 'true'],
     ['H&#252;tte &#x1F97E;', 'Hütte 🥾'],
     ['&lt;a&gt;&amp;&quot;&apos;]]&gt;', `<a>&"']]>`],
-    ['&amp;lt;', '&lt;'],
+    ['H&uuml;tte Caf&eacute; &Scaron;', 'Hütte Café Š'],
+    ['&#55357;&#56832; &#xD83E;&#xdd7e;', '😀 🥾'],
+    ['B&B; &notable;', 'B&B; &notable;'],
+    ['&amp;lt; &amp;uuml; &#38;#55357;', '&lt; &uuml; &#55357;'],
+    ['a<?note it\'s?>b<?note " > <?>c', 'abc'],
+    ["<![CDATA[<?note it's?>]]>", "<?note it's?>"],
     ['a <![CDATA[&amp; <b>]]> c', 'a &amp; <b> c'],
     ['one\r\ntwo', 'one\ntwo'],
   ])('reads the text %j as %j', async (content, expectedText) => {
     expect(await parseText(`<name>${content}</name>`)).toBe(expectedText);
   });
 
-  it.each(['\n  <?xml version="1.0"?>', '<!DOCTYPE a SYSTEM "a.dtd">', '<!-- <!ENTITY a "b"> -->'])(
-    'accepts the prolog %j',
-    async prolog => expect(await parseText(`${prolog}<a>text</a>`)).toBe('text'),
+  it.each([
+    '\n  <?xml version="1.0"?>',
+    `<?xml version="1.0"?><?note Ana's tour?>`,
+    '<!DOCTYPE a SYSTEM "a.dtd">',
+    '<!-- <!ENTITY a "b"> -->',
+  ])('accepts the prolog %j', async prolog =>
+    expect(await parseText(`${prolog}<a>text</a>`)).toBe('text'),
   );
+
+  it('accepts a long processing instruction', async () => {
+    expect(await parseText(`<a><?data ${'x '.repeat(20_000)}?>text</a>`)).toBe('text');
+  });
 
   it('names elements without their prefix', async () => {
     const root = await parseXml('<g:gpx><undeclared:trk/></g:gpx>', {});
@@ -29,9 +42,9 @@ describe('parseXml', () => {
   });
 
   it('keeps references and line breaks whole wherever the text is cut', async () => {
-    const xml = `<a><b>${'&#252;\r\n🥾'.repeat(20)}</b></a>`;
+    const xml = `<a><b>${'&uuml;\r\n🥾&#55357;&#56832;'.repeat(20)}</b></a>`;
     for (let fragmentLength = 40; fragmentLength < 50; fragmentLength++) {
-      expect(await parseText(xml, fragmentLength)).toBe('ü\n🥾'.repeat(20));
+      expect(await parseText(xml, fragmentLength)).toBe('ü\n🥾😀'.repeat(20));
     }
   });
 
@@ -51,6 +64,7 @@ describe('parseXml', () => {
     '<a/><a/>',
     '<a/>text',
     '<a/><!--',
+    '<a><?note </a>',
   ])('rejects the malformed document %s', xml =>
     expect(parseXml(xml, {})).rejects.toMatchObject({ reason: 'malformedXml' }),
   );
