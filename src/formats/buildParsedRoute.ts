@@ -14,6 +14,7 @@ import { truncateText } from '../utils/truncateText';
 import { removeRouteExtension } from './fileNames';
 import { ImportError } from './ImportError';
 import { clearFalseZeros } from './points/clearFalseZeros';
+import { removeNoFixPoints } from './points/removeNoFixPoints';
 import {
   explainMissingGeometry,
   hasGeometry,
@@ -45,6 +46,7 @@ export async function buildParsedRoute(
   if (!hasGeometry(route)) {
     throw new ImportError(explainMissingGeometry(route));
   }
+  await removeNoFixPoints(route);
   const { fileName, fallbackNames } = options;
   const { sourceFormat, activityHint, skippedPointCount, skippedShapeCount } = route;
   const warnings = { skippedPointCount, skippedShapeCount, truncatedTextCount: 0 };
