@@ -13,13 +13,8 @@ import {
   type RouteDocument,
 } from '../RouteDocument';
 import { readDescription } from '../xml/readDescription';
-import {
-  findChild,
-  findChildren,
-  findElements,
-  getChildText,
-  type XmlElement,
-} from '../xml/XmlElement';
+import { findChild, findElements, getChildText, type XmlElement } from '../xml/XmlElement';
+import { describeDataFields, readDataFields, type DataFields } from './extendedData';
 import { readGeometry } from './readGeometry';
 
 const SHAPE_NAMES = ['Polygon', 'LinearRing'];
@@ -53,10 +48,11 @@ async function readPlacemark(
   runs: PointRuns,
   task: TaskOptions,
 ): Promise<void> {
+  const fields = readDataFields(placemark);
   const group: LineGroup = {
-    kind: getDataValue(placemark, 'kind') === 'route' ? 'route' : 'track',
+    kind: fields.get('kind') === 'route' ? 'route' : 'track',
     name: getChildText(placemark, 'name'),
-    isIncludedInStats: parseInclusion(getDataValue(placemark, 'isIncludedInStats')),
+    isIncludedInStats: parseInclusion(fields.get('isIncludedInStats') ?? ''),
     lines: [],
   };
   let waypointDetails: WaypointDetails | undefined;
@@ -67,7 +63,7 @@ async function readPlacemark(
     }
     const points = await readGeometry(geometry, runs, task);
     if (geometry.name === 'Point') {
-      waypointDetails ??= readWaypointDetails(placemark);
+      waypointDetails ??= readWaypointDetails(placemark, fields);
       addPointAsWaypoint(route, points, waypointDetails);
     } else {
       addLine(route, group, points);
@@ -90,18 +86,12 @@ function addPointAsWaypoint(
   }
 }
 
-function readWaypointDetails(placemark: XmlElement): WaypointDetails {
+function readWaypointDetails(placemark: XmlElement, fields: DataFields): WaypointDetails {
   const timeMs = parseTimestamp(getChildText(findChild(placemark, 'TimeStamp'), 'when'));
   return {
     name: getChildText(placemark, 'name'),
-    description: readDescription(findChild(placemark, 'description')),
-    symbol: getDataValue(placemark, 'symbol'),
+    description: readDescription(findChild(placemark, 'description')) || describeDataFields(fields),
+    symbol: fields.get('symbol') ?? null,
     time: Number.isNaN(timeMs) ? null : new Date(timeMs).toISOString(),
   };
-}
-
-function getDataValue(placemark: XmlElement, name: string): string {
-  const entries = findChildren(findChild(placemark, 'ExtendedData'), 'Data');
-  const entry = entries.find(data => data.attributes?.name === name);
-  return getChildText(entry, 'value');
 }

@@ -103,6 +103,25 @@ describe('KML waypoints', () => {
   });
 
   it.each([
+    [
+      'Data',
+      '<Data name="Beds"><value>40</value></Data><Data name="Phone"/><Data name="Open"><value>July</value></Data>',
+    ],
+    [
+      'SimpleData',
+      '<SchemaData><SimpleData name="Beds">40</SimpleData><SimpleData name="Open">July</SimpleData></SchemaData>',
+    ],
+  ])('lists %s fields in place of a missing description', async (_, fields) => {
+    const { waypoints } = await parsePlacemark(`<ExtendedData>${fields}</ExtendedData>${POINT}`);
+    expect(waypoints[0].description).toBe('Beds: 40\nOpen: July');
+  });
+
+  it.each(['symbol', 'placepageUri'])('does not list the internal field %s', async name => {
+    const { waypoints } = await parsePlacemark(buildData(name, 'value') + POINT);
+    expect(waypoints[0].description).toBe('');
+  });
+
+  it.each([
     '<coordinates>11,47,0</coordinates>',
     '<altitudeMode>relativeToGround</altitudeMode><coordinates>11,47,20</coordinates>',
   ])('gives no elevation to the point %s', async content => {
