@@ -1,8 +1,4 @@
-import {
-  MAX_DESCRIPTION_LENGTH,
-  MAX_ROUTE_NAME_LENGTH,
-  MAX_WAYPOINT_NAME_LENGTH,
-} from '../constants/limits';
+import { MAX_ROUTE_NAME_LENGTH, MAX_WAYPOINT_NAME_LENGTH } from '../constants/limits';
 import { findRepeatsOfTracks } from '../geometry/findRepeatsOfTracks';
 import { ensureIncludedSegment } from '../geometry/segmentInclusion';
 import type { ParsedRoute } from '../types/parsedRoute';
@@ -10,7 +6,6 @@ import type { SegmentDraft, WaypointDraft } from '../types/route';
 import type { TaskOptions } from '../types/task';
 import { forEachChunk } from '../utils/scheduler';
 import { yieldOrCancel } from '../utils/taskSteps';
-import { truncateText } from '../utils/truncateText';
 import { removeRouteExtension } from './fileNames';
 import { ImportError } from './ImportError';
 import { clearFalseZeros } from './points/clearFalseZeros';
@@ -21,7 +16,7 @@ import {
   type LineGroup,
   type RouteDocument,
 } from './RouteDocument';
-import { removeForbiddenCharacters } from './xml/removeForbiddenCharacters';
+import { TextCleaner } from './TextCleaner';
 
 /** Translated names for what a file leaves unnamed. */
 export interface FallbackNames {
@@ -33,8 +28,6 @@ export interface ParseOptions extends TaskOptions {
   fileName: string | null;
   fallbackNames: FallbackNames;
 }
-
-type CleanText = (text: string, maxLength: number) => string;
 
 const WAYPOINT_CHUNK_SIZE = 100;
 
@@ -49,35 +42,28 @@ export async function buildParsedRoute(
   await removeNoFixPoints(route);
   const { fileName, fallbackNames } = options;
   const { sourceFormat, activityHint, skippedPointCount, skippedShapeCount } = route;
-  const warnings = { skippedPointCount, skippedShapeCount, truncatedTextCount: 0 };
-  const cleanText: CleanText = (rawText, maxLength) => {
-    // Some devices pad names with NUL, at which SQLite ends a string.
-    const text = removeForbiddenCharacters(rawText).trim();
-    if (text.length > maxLength) {
-      warnings.truncatedTextCount++;
-    }
-    return truncateText(text, maxLength).trimEnd();
-  };
-
-  const segments = await buildSegments(route.groups, cleanText, options);
-  const waypoints = await buildWaypoints(route.waypoints, cleanText, fallbackNames);
+  const cleaner = new TextCleaner();
+  const segments = await buildSegments(route.groups, cleaner, options);
+  const waypoints = await buildWaypoints(route.waypoints, cleaner, fallbackNames);
   const firstTrack = segments.find(segment => segment.kind === 'track') ?? segments.at(0);
   const name =
-    cleanText(route.name, MAX_ROUTE_NAME_LENGTH) ||
+    cleaner.cleanName(route.name, MAX_ROUTE_NAME_LENGTH) ||
     firstTrack?.name ||
-    cleanText(removeRouteExtension(fileName ?? ''), MAX_ROUTE_NAME_LENGTH) ||
+    cleaner.cleanName(removeRouteExtension(fileName ?? ''), MAX_ROUTE_NAME_LENGTH) ||
     fallbackNames.route;
+  const { truncatedTextCount } = cleaner;
+  const warnings = { skippedPointCount, skippedShapeCount, truncatedTextCount };
   return { name, sourceFormat, activityHint, segments, waypoints, warnings };
 }
 
 async function buildSegments(
   groups: LineGroup[],
-  cleanText: CleanText,
+  cleaner: TextCleaner,
   task: TaskOptions,
 ): Promise<SegmentDraft[]> {
   const segments: SegmentDraft[] = [];
   for (const [groupIndex, group] of groups.entries()) {
-    const name = cleanText(group.name, MAX_ROUTE_NAME_LENGTH) || null;
+    const name = cleaner.cleanName(group.name, MAX_ROUTE_NAME_LENGTH) || null;
     for (const points of group.lines) {
       await clearFalseZeros(points);
       await yieldOrCancel(task);
@@ -94,19 +80,19 @@ async function buildSegments(
 
 async function buildWaypoints(
   drafts: WaypointDraft[],
-  cleanText: CleanText,
+  cleaner: TextCleaner,
   fallbackNames: FallbackNames,
 ): Promise<WaypointDraft[]> {
   const waypoints: WaypointDraft[] = [];
   let unnamedCount = 0;
   const appendWaypoints = (start: number, end: number): void => {
     for (const draft of drafts.slice(start, end)) {
-      const name = cleanText(draft.name, MAX_WAYPOINT_NAME_LENGTH);
+      const name = cleaner.cleanName(draft.name, MAX_WAYPOINT_NAME_LENGTH);
       waypoints.push({
         ...draft,
         name: name || fallbackNames.formatWaypointName(++unnamedCount),
-        description: cleanText(draft.description, MAX_DESCRIPTION_LENGTH),
-        symbol: cleanText(draft.symbol ?? '', MAX_WAYPOINT_NAME_LENGTH) || null,
+        description: cleaner.cleanDescription(draft.description),
+        symbol: cleaner.cleanName(draft.symbol ?? '', MAX_WAYPOINT_NAME_LENGTH) || null,
       });
     }
   };

@@ -37,8 +37,14 @@ describe('names', () => {
     expect(route.waypoints.map(({ name }) => name)).toEqual(['Hut', 'Waypoint 1', 'Waypoint 2']);
   });
 
-  it('removes control characters', async () => {
-    expect((await parseFixture(`<gpx><name>Tour \0\0</name>${TRACK}</gpx>`)).name).toBe('Tour');
+  it('removes the characters that XML forbids', async () => {
+    const gpx = `<gpx><name>Tour \0&#0;&#2;&#55357;</name>${TRACK}</gpx>`;
+    expect((await parseFixture(gpx)).name).toBe('Tour');
+  });
+
+  it('joins the lines of a name', async () => {
+    const gpx = `<gpx><name>Tour du \r\n\t\tlac</name>${TRACK}</gpx>`;
+    expect((await parseFixture(gpx)).name).toBe('Tour du lac');
   });
 
   it('cuts and counts text that is too long', async () => {
