@@ -54,12 +54,14 @@ export async function readTrack(
 async function collectSamples(track: XmlElement, runs: PointRuns): Promise<TrackSamples> {
   const samples: TrackSamples = { whenTexts: [], coordTexts: [] };
   for (const element of await findElements(track.children, ['when', 'coord'])) {
-    const { whenTexts, coordTexts } = runs.getRun(element)?.samples ?? {
-      whenTexts: element.name === 'when' ? [getText(element)] : [],
-      coordTexts: element.name === 'coord' ? [getText(element)] : [],
-    };
-    await appendTexts(samples.whenTexts, whenTexts);
-    await appendTexts(samples.coordTexts, coordTexts);
+    const extractedSamples = runs.getRun(element)?.samples;
+    if (extractedSamples) {
+      await appendTexts(samples.whenTexts, extractedSamples.whenTexts);
+      await appendTexts(samples.coordTexts, extractedSamples.coordTexts);
+    } else {
+      const texts = element.name === 'when' ? samples.whenTexts : samples.coordTexts;
+      await appendTexts(texts, [getText(element)]);
+    }
   }
   return samples;
 }

@@ -33,6 +33,7 @@ export class XmlScanner {
   tagName = '';
   /** The qualified names of the elements that are open at tokenIndex, outermost first. */
   readonly ancestors: string[] = [];
+  /** Applied by the next readToken, so that ancestors describes the start of the last token. */
   private depthChange: 'open' | 'close' | null = null;
   private elementCount = 0;
   private attributeCount = 0;

@@ -18,6 +18,7 @@ export function buildFileName(text: string, extension: string): string {
 
 /** Numbers the names that a case-insensitive file system would take for the same file. */
 export function buildUniqueFileNames(texts: string[], extension: string): string[] {
+  // Has a key for each name in use. Its value is the highest number appended to that name so far.
   const lastNumbers = new Map<string, number>();
   const getKey = (stem: string): string => stem.normalize().toLowerCase();
   return texts.map(buildStem).map(stem => {
@@ -26,7 +27,8 @@ export function buildUniqueFileNames(texts: string[], extension: string): string
     while (lastNumbers.has(getKey(uniqueStem))) {
       uniqueStem = `${stem} (${++number})`;
     }
-    lastNumbers.set(getKey(uniqueStem), 1).set(getKey(stem), number);
+    lastNumbers.set(getKey(uniqueStem), 1);
+    lastNumbers.set(getKey(stem), number);
     return `${uniqueStem}.${extension}`;
   });
 }
