@@ -97,6 +97,7 @@ describe('GPX lines', () => {
     ['EBikeRide', 'cycling'],
     ['trail_running', 'running'],
     ['9', 'running'],
+    ['18', 'cycling'],
     ['motorcycling', 'travel'],
     ['strength training', 'unknown'],
   ])('reads the type %s as the activity %s', async (type, expectedHint) => {
