@@ -8,6 +8,16 @@ import { InMemoryFileSystem } from '../standIns/InMemoryFileSystem';
 import { SqlJsDatabase } from '../standIns/SqlJsDatabase';
 
 const SNAPSHOT_KEY = 'crestline';
+/** In import order. The Library lists the last one first. */
+const SAMPLE_FILE_NAMES = [
+  'innsbruck-old-town.kml',
+  'zirbenweg-planned.gpx',
+  'three-lakes-run.gpx',
+  'karwendel-gravel-round.kmz',
+  'karwendel-hut-tour.gpx',
+  'innsbruck-to-kuehtai.gpx',
+  'nordkette-ridge-loop.gpx',
+];
 const SAMPLE_URLS = import.meta.glob<string>('../samples/*', {
   query: '?url',
   import: 'default',
@@ -33,9 +43,9 @@ export async function openPreviewStorage(importsSamples: boolean): Promise<Memor
 
   if (!snapshot && importsSamples) {
     await initializeStorage(storage);
-    for (const [path, url] of Object.entries(SAMPLE_URLS)) {
-      const response = await fetch(url);
-      await importContent(storage, path.replace('../samples/', ''), await response.blob());
+    for (const fileName of SAMPLE_FILE_NAMES) {
+      const response = await fetch(SAMPLE_URLS[`../samples/${fileName}`]);
+      await importContent(storage, fileName, await response.blob());
     }
   }
   return storage;

@@ -31,25 +31,11 @@ body,
   overflow: clip;
 }
 
-body {
-  display: flex;
-  align-items: center;
-  justify-content: center;
-  background: #8b95a5;
-  user-select: none;
-}
-
+/* The background is the launch screen. */
 #root {
   display: flex;
-  width: 100%;
-}
-
-iframe {
-  width: 390px;
-  height: min(844px, 100% - 32px);
-  border: 0;
-  border-radius: 28px;
-  box-shadow: 0 12px 48px rgb(0 0 0 / 35%);
+  background: #111827 url('./icon.svg') center / 72px no-repeat;
+  user-select: none;
 }
 
 input,

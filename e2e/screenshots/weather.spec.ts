@@ -5,8 +5,8 @@ import { expect, test } from '../support/test';
 
 const ROUTE_NAME = 'Karwendel gravel round';
 
-// The offline browser cannot load the map's tiles and images.
-test.use({ expectedConsolePattern: /ERR_INTERNET_DISCONNECTED|could not be loaded/ });
+// The offline browser cannot load the map's tiles.
+test.use({ expectedConsolePattern: /ERR_INTERNET_DISCONNECTED/ });
 test.beforeEach(({ page }) => setClockToSummerMorning(page));
 
 test('fresh and cached weather', async ({ page, context }) => {

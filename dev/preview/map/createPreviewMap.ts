@@ -9,7 +9,12 @@ import type { MapCamera } from '../../../src/map/MapViewProps';
 import { MAX_ZOOM, MIN_ZOOM } from '../../../src/map/mercator';
 import type { MapStyleId, UnitSystem } from '../../../src/types/settings';
 
-const IMAGE_URLS: Record<MapImageId, string> = { arrow, hut, peak };
+/** Loaded at startup, so that they are there offline as a phone's bundled images are. */
+const IMAGES: Record<MapImageId, ImageBitmap> = {
+  arrow: await loadImage(arrow),
+  hut: await loadImage(hut),
+  peak: await loadImage(peak),
+};
 
 setWorkerUrl(workerUrl);
 
@@ -38,11 +43,13 @@ export function createPreviewMap(
   map.on('render', () => (container.dataset.idle = 'false'));
   map.on('dataloading', () => (container.dataset.idle = 'false'));
   map.on('idle', () => (container.dataset.idle = 'true'));
-  map.setMissingStyleImageResolver(async imageId => {
-    const image = await map.loadImage(IMAGE_URLS[imageId as MapImageId]);
-    if (container.contains(map.getCanvas()) && !map.hasImage(imageId)) {
-      map.addImage(imageId, image.data, { pixelRatio: 2 });
-    }
-  });
+  map.on('style.load', () =>
+    Object.entries(IMAGES).forEach(([id, image]) => map.addImage(id, image, { pixelRatio: 2 })),
+  );
   return map;
+}
+
+async function loadImage(url: string): Promise<ImageBitmap> {
+  const response = await fetch(url);
+  return createImageBitmap(await response.blob());
 }
