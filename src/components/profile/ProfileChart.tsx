@@ -12,11 +12,12 @@ import { createPlot, type Plot } from './createPlot';
 import { ElevationArea } from './ElevationArea';
 import { ProfileAxes } from './ProfileAxes';
 import { SegmentGroupBoundaries } from './SegmentGroupBoundaries';
+import { WaypointDots } from './WaypointDots';
 
 const ELEVATION_AXIS_WIDTH = 42;
 const DISTANCE_BAR_HEIGHT = 44;
-/** Covers the waypoint dots on the plot's edges. */
-const FADE_BLEED = 6;
+/** Covers the curve's stroke on the plot's edges. */
+const FADE_BLEED = 1;
 
 interface ProfileChartProps {
   detail: RouteDetail;
@@ -71,6 +72,7 @@ export function ProfileChart({
           />
         </>
       )}
+      {stats.hasElevation && <WaypointDots detail={detail} plot={plot} />}
       <ProfileAxes plot={plot} hasElevationAxis={stats.hasElevation} />
       {renderControls(plot)}
     </View>

@@ -1,11 +1,12 @@
-import { range, ticks, tickStep } from 'd3-array';
+import { ticks, tickStep } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import type { Formatter } from '../../i18n/createFormatter';
 import type { RouteStats } from '../../types/route';
 
 /** A flat route would otherwise stretch its noise over the full height. */
 const MIN_ELEVATION_SPAN_M = 60;
-const ELEVATION_INTERVAL_COUNT = 3;
+/** d3 treats the count as a hint. With a lower one it can return a single tick. */
+const ELEVATION_TICK_COUNT = 3.2;
 const DISTANCE_LABEL_WIDTH = 84;
 
 export interface AxisTick {
@@ -41,13 +42,12 @@ export function createPlot(
     0,
   );
 
-  const elevationsM = chooseElevationTicks(stats, units.elevation.size).map(
-    value => value * units.elevation.size,
+  const [lowM, highM] = computeElevationDomain(stats);
+  const elevationScale = scaleLinear([lowM, highM], [height, 0]).clamp(true);
+  const unitSizeM = units.elevation.size;
+  const elevationsM = ticks(lowM / unitSizeM, highM / unitSizeM, ELEVATION_TICK_COUNT).map(
+    value => value * unitSizeM,
   );
-  const elevationScale = scaleLinear(
-    [elevationsM[0], elevationsM[elevationsM.length - 1]],
-    [height, 0],
-  ).clamp(true);
 
   return {
     width,
@@ -70,12 +70,9 @@ export function createPlot(
   };
 }
 
-/** Returns ascending round values, in units of unitSizeM, that enclose the route's elevations. */
-function chooseElevationTicks({ minEleM, maxEleM }: RouteStats, unitSizeM: number): number[] {
-  const spanM = Math.max((maxEleM ?? 0) - (minEleM ?? 0), MIN_ELEVATION_SPAN_M);
-  // The margin leaves some fill under the lowest point.
-  const low = ((minEleM ?? 0) - spanM / 20) / unitSizeM;
-  const high = ((minEleM ?? 0) + spanM) / unitSizeM;
-  const step = tickStep(low, high, ELEVATION_INTERVAL_COUNT);
-  return range(Math.floor(low / step), Math.ceil(high / step) + 1).map(multiple => multiple * step);
+/** The margins leave some fill under the lowest point and room for a dot on the highest. */
+function computeElevationDomain({ minEleM, maxEleM }: RouteStats): [lowM: number, highM: number] {
+  const lowestM = minEleM ?? 0;
+  const spanM = Math.max((maxEleM ?? 0) - lowestM, MIN_ELEVATION_SPAN_M);
+  return [lowestM - 0.15 * spanM, lowestM + 1.05 * spanM];
 }
