@@ -6,11 +6,18 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { ScrollView, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ScrollView,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
-/** Room above a focused input for its label, when both fit. */
-const LABEL_MARGIN = 32;
+/** Room above a focused input for its label at the default text size, when both fit. */
+const LABEL_MARGIN = 36;
 
 interface FormScrollViewProps {
   scrollViewRef?: RefObject<ScrollView | null>;
@@ -18,7 +25,7 @@ interface FormScrollViewProps {
   children: ReactNode;
 }
 
-/** Keeps the focused input in view, and draws a divider below content that overflows. */
+/** Keeps the focused input in view, and draws dividers where the content is cut off. */
 export function FormScrollView({
   scrollViewRef,
   contentStyle,
@@ -30,6 +37,8 @@ export function FormScrollView({
   const contentRef = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const labelMargin = LABEL_MARGIN * useWindowDimensions().fontScale;
 
   // The keyboard shrinks the viewport, and an error message below an input grows the content.
   useEffect(() => {
@@ -39,9 +48,9 @@ export function FormScrollView({
     }
     input.measureLayout(contentRef.current, (_x, y, _width, inputHeight) =>
       // A multiline input that is taller than the viewport shows its last lines.
-      ref.current?.scrollTo({ y: y - Math.min(viewportHeight - inputHeight, LABEL_MARGIN) }),
+      ref.current?.scrollTo({ y: y - Math.min(viewportHeight - inputHeight, labelMargin) }),
     );
-  }, [ref, viewportHeight, contentHeight]);
+  }, [ref, viewportHeight, contentHeight, labelMargin]);
 
   return (
     <ScrollView
@@ -50,7 +59,13 @@ export function FormScrollView({
       alwaysBounceVertical={false}
       onContentSizeChange={(_, height) => setContentHeight(height)}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-      style={[styles.viewport, contentHeight > viewportHeight && styles.overflowing]}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
+      scrollEventThrottle={16}
+      style={[
+        styles.viewport,
+        isScrolled && styles.scrolled,
+        contentHeight > viewportHeight && styles.overflowing,
+      ]}
     >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
         {children}
@@ -60,6 +75,7 @@ export function FormScrollView({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  viewport: { borderBottomWidth: 1, borderColor: colors.surface },
-  overflowing: { borderColor: colors.outline },
+  viewport: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.surface },
+  scrolled: { borderTopColor: colors.outline },
+  overflowing: { borderBottomColor: colors.outline },
 }));

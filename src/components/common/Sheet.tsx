@@ -6,8 +6,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADII } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { ModalLayer, type ModalLayerProps } from './ModalLayer';
@@ -21,7 +23,7 @@ const MIN_HEIGHT_FOR_LONG_TITLE = 400;
 
 interface SheetProps extends Pick<ModalLayerProps, 'hasPendingWork'> {
   title: string;
-  /** Shown before the title. */
+  /** A decoration before the title. Large text needs its room. */
   leading?: ReactNode;
   onClose: () => void;
   /** Stays visible below the scrolling children and above the keyboard. */
@@ -56,6 +58,7 @@ function SheetPanel({
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
   const titleLineCount = height / fontScale < MIN_HEIGHT_FOR_LONG_TITLE ? 2 : 4;
+  const isLargeText = useIsLargeText();
   const offsetY = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   useEffect(() => offsetY.set(withTiming(0, { duration: MOTION_DURATION_MS })), [offsetY]);
@@ -89,11 +92,12 @@ function SheetPanel({
           <View collapsable={false}>
             <SheetHandle />
             <View style={styles.header}>
-              {leading}
+              {!isLargeText && leading}
               <Text
                 role="heading"
                 variant="title"
                 numberOfLines={titleLineCount}
+                maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
                 style={styles.fill}
               >
                 {title}

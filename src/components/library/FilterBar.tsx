@@ -45,7 +45,7 @@ export function FilterBar({ filter }: FilterBarProps): ReactElement {
           alwaysBounceHorizontal={false}
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
-          style={isWide && styles.column}
+          style={isWide ? styles.column : styles.sortingViewport}
           contentContainerStyle={styles.sorting}
         >
           <View role="radiogroup" aria-label={t('library.sortBy')} style={styles.chips}>
@@ -79,6 +79,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { rowGap: 6, columnGap: 8, paddingHorizontal: 12, paddingTop: 12, paddingBottom: 8 },
   wideContent: { flexDirection: 'row', alignItems: 'center', paddingTop: 8 },
   column: { flex: 1 },
-  sorting: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  // Chips that overflow are cut off by the screen's edge, not by the bar's padding.
+  sortingViewport: { marginRight: -12 },
+  sorting: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 8,
+    paddingRight: 12,
+  },
   chips: { flexDirection: 'row', gap: 8 },
 }));

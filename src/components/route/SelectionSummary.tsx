@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { MapTarget } from '../../hooks/route/useMapSelection';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { IconButton } from '../common/IconButton';
 import { Text } from '../common/Text';
 
@@ -23,10 +24,20 @@ export function SelectionSummary({
   return (
     <View style={styles.row}>
       <View style={styles.text}>
-        <Text role="heading" variant="headline" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="headline"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {title}
         </Text>
-        <Text variant="footnote" color="onSurfaceVariant" numberOfLines={2}>
+        <Text
+          variant="footnote"
+          color="onSurfaceVariant"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {subtitle}
         </Text>
       </View>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/SettingsContext';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { RouteStats } from '../../types/route';
 import { Figure } from '../common/Figure';
-
-const MAX_THREE_COLUMN_FONT_SCALE = 1.3;
 
 const FIGURE_PAIRS = [
   ['distance', 'duration'],
@@ -21,8 +20,7 @@ interface StatsCardProps {
 export function StatsCard({ stats }: StatsCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatDuration, formatElevation } = useFormatter();
-  const { fontScale } = useWindowDimensions();
-  const styles = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? rowStyles : columnStyles;
+  const styles = useIsLargeText() ? rowStyles : columnStyles;
   const values = {
     distance: formatDistance(stats.distanceM),
     duration: formatDuration(stats.durationS),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import { RADII } from '../../theme/metrics';
 import { TONES, type ColorPair } from '../../theme/tones';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../common/Text';
 
@@ -25,7 +26,12 @@ export function SegmentGroupNumber({ group }: SegmentGroupNumberProps): ReactEle
         { backgroundColor: colors[background], borderColor: colors[foreground] },
       ]}
     >
-      <Text variant="footnoteStrong" color={foreground} isTabular>
+      <Text
+        variant="footnoteStrong"
+        color={foreground}
+        isTabular
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      >
         {group.number}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { SegmentGroup } from '../../geometry/segmentGroupSummaries';
 import type { MapTarget } from '../../hooks/route/useMapSelection';
 import { useSegmentGroupFigures } from '../../hooks/segmentGroups/useSegmentGroupFigures';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { TEXT_VARIANTS } from '../../theme/typography';
 import type { RouteDetail } from '../../types/route';
 import { Badge } from '../common/Badge';
@@ -29,6 +30,7 @@ export function SegmentGroupRow({
   onMenuPress,
 }: SegmentGroupRowProps): ReactElement {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const figures = useSegmentGroupFigures(detail, group);
   const name = formatGroupName(group, t);
   const badgeLabels = [
@@ -57,10 +59,10 @@ export function SegmentGroupRow({
         aria-label={accessibilityLabel}
         accessibilityHint={t('stages.selectHint')}
         onPress={handlePress}
-        style={styles.summary}
+        style={isLargeText ? styles.stackedSummary : styles.summary}
       >
         <SegmentGroupNumber group={group} />
-        <View style={styles.text}>
+        <View style={isLargeText ? styles.stackedText : styles.text}>
           <Text
             variant="subtitle"
             color={group.isIncludedInStats ? 'onSurface' : 'onSurfaceVariant'}
@@ -96,6 +98,7 @@ export function SegmentGroupRow({
         color="onSurfaceVariant"
         label={t('stages.menu', { name })}
         onPress={onMenuPress}
+        style={isLargeText && styles.stackedMenuButton}
       />
     </View>
   );
@@ -111,6 +114,16 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: 8,
   },
+  // The name has the whole width below the number and the menu, so that long words fit.
+  stackedSummary: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: 4,
+    paddingLeft: 14,
+    paddingVertical: 12,
+  },
+  stackedText: { alignSelf: 'stretch' },
+  stackedMenuButton: { position: 'absolute', top: 6, right: 4 },
   text: { flex: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10 },
   figure: { flexDirection: 'row', alignItems: 'center', gap: 3 },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
+import { MAX_BAR_FONT_SCALE } from '../../theme/typography';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
@@ -22,7 +23,12 @@ export function WeatherCaption({ text, notice }: WeatherCaptionProps): ReactElem
     <View style={[styles.caption, !notice && styles.compact]}>
       <View style={styles.status}>
         {notice ?? (
-          <Text variant="caption" color="onSurfaceVariant" style={styles.text}>
+          <Text
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            style={styles.text}
+          >
             {text}
           </Text>
         )}
@@ -33,7 +39,11 @@ export function WeatherCaption({ text, notice }: WeatherCaptionProps): ReactElem
         onPress={() => openUrl(PROVIDER.url)}
         style={styles.link}
       >
-        <Text variant="caption" color="onAccentContainer">
+        <Text
+          variant="caption"
+          color="onAccentContainer"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        >
           {PROVIDER.name}
         </Text>
       </Touchable>
