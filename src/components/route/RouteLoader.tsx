@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useRouteDetailQuery } from '../../hooks/queries/useRouteDetailQuery';
 import { useStackNavigation } from '../../navigation/screenParams';
-import { useTheme } from '../../theme/useTheme';
 import type { RouteDetail } from '../../types/route';
 import { AppBar } from '../common/AppBar';
 import { Screen } from '../common/Screen';
 import { StateMessage } from '../common/StateMessage';
+import { RouteSkeleton } from './RouteSkeleton';
 
 interface RouteLoaderProps {
   routeId: string;
@@ -17,7 +16,6 @@ interface RouteLoaderProps {
 /** The root of a screen about one route. Shows the loading, failure and not-found states. */
 export function RouteLoader({ routeId, children }: RouteLoaderProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const navigation = useStackNavigation();
   const { data: detail, isPending, isError, refetch } = useRouteDetailQuery(routeId);
   if (detail) {
@@ -27,14 +25,7 @@ export function RouteLoader({ routeId, children }: RouteLoaderProps): ReactEleme
   return (
     <Screen>
       <AppBar title="" onBack={navigation.goBack} />
-      {isPending && (
-        <ActivityIndicator
-          aria-label={t('common.loading')}
-          size="large"
-          color={colors.accentLine}
-          style={styles.spinner}
-        />
-      )}
+      {isPending && <RouteSkeleton />}
       {isError && (
         <StateMessage
           icon="alert-circle-outline"
@@ -55,7 +46,3 @@ export function RouteLoader({ routeId, children }: RouteLoaderProps): ReactEleme
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  spinner: { flex: 1 },
-});
