@@ -12,7 +12,7 @@ test('route menu', async ({ page }) => {
   await page
     .getByLabel('Route name')
     .fill(
-      'Nordkette ridge loop over the Hafelekar, the Goetheweg and the Pfeishütte, and back by the Arzler Alm',
+      'Nordkette ridge loop over the Hafelekar, the Goetheweg and the Pfeishütte, and back via Arzler Alm',
     );
   await tapControl(page, 'Save');
   await tapControl(page, 'Route menu');

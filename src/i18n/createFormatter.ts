@@ -2,7 +2,7 @@ import type { TemperatureUnit, UnitSystem } from '../types/settings';
 import { UNITS, type Unit, type UnitSet } from './units';
 
 /** Shown for a figure that the route does not have. */
-const MISSING_VALUE = '—';
+export const MISSING_VALUE = '—';
 /** A no-break space, which keeps a number and its unit on one line. */
 export const UNIT_SEPARATOR = '\u00a0';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { UNIT_SEPARATOR } from '../../i18n/createFormatter';
+import { MISSING_VALUE, UNIT_SEPARATOR } from '../../i18n/createFormatter';
 import { Text } from './Text';
 
 /** Captures each unit, so that splitting "8 h 12 min" puts the units at the odd indexes. */
@@ -21,7 +21,11 @@ export function Figure({ label, value, size = 'large', style }: FigureProps): Re
       <Text variant="caption" color="onSurfaceVariant">
         {label}
       </Text>
-      <Text variant={size === 'large' ? 'figure' : 'headline'} isTabular>
+      <Text
+        variant={size === 'large' ? 'figure' : 'headline'}
+        color={value === MISSING_VALUE ? 'onSurfaceVariant' : 'onSurface'}
+        isTabular
+      >
         {value.split(UNIT_PATTERN).map((part, index) =>
           index % 2 === 0 ? (
             part

@@ -10,7 +10,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 const BUTTONS = [
-  { action: 'merge', icon: 'mdi:call-merge', color: 'onAccentContainer', minRouteCount: 2 },
+  { action: 'merge', icon: 'git-merge-outline', color: 'onAccentContainer', minRouteCount: 2 },
   { action: 'export', icon: 'share-outline', color: 'onAccentContainer', minRouteCount: 1 },
   { action: 'delete', icon: 'trash-outline', color: 'error', minRouteCount: 1 },
 ] as const;

@@ -29,7 +29,7 @@ export const common = {
   renderErrorMessage: 'Crestline could not show this screen. Your routes are safe.',
   backToLibrary: 'Back to Library',
   discardTitle: 'Discard changes?',
-  discardMessage: 'What you changed here has not been saved.',
+  discardMessage: 'Your changes have not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
 };

@@ -6,7 +6,7 @@ export const route = {
   loadErrorTitle: 'Route could not be opened',
   loadErrorMessage: 'The phone’s storage did not respond. The route is still saved.',
   notFoundTitle: 'Route not found',
-  notFoundMessage: 'It is no longer in your library.',
+  notFoundMessage: 'It is no longer in your Library.',
   stats: {
     distance: 'Distance',
     gain: 'Gain',
