@@ -1,7 +1,8 @@
 import { unwrapLongitude } from '../geometry/distance';
-import type { Bounds, Coordinate } from '../types/geometry';
+import type { Bounds } from '../types/geometry';
 import { clamp } from '../utils/math';
 import type { EdgePadding, MapCamera } from './MapViewProps';
+import { isNearBounds, type MarkerBox } from './markerBoxes';
 import {
   computeWorldSize,
   MIN_ZOOM,
@@ -19,12 +20,6 @@ const MIN_CONTENT_FRACTION = 0.5;
 /** Applies when a sheet covers the whole view. */
 const MIN_CONTENT_LENGTH = 48;
 
-/** A marker that covers `extent` points on each side of its coordinate at every zoom. */
-export interface MarkerBox {
-  coordinate: Coordinate;
-  extent: EdgePadding;
-}
-
 /** One axis of a MarkerBox: position is in world units, before and after are in points. */
 interface Interval {
   position: number;
@@ -32,7 +27,10 @@ interface Interval {
   after: number;
 }
 
-/** Returns the closest camera that shows bounds and markerBoxes inside the padded view. */
+/**
+ * Returns the closest camera that shows bounds, and the markerBoxes near them, inside the padded
+ * view. Content that is taller than the view overflows at the top only.
+ */
 export function computeFitCamera(
   bounds: Bounds,
   markerBoxes: MarkerBox[],
@@ -43,26 +41,32 @@ export function computeFitCamera(
   const boxes = [
     { ...projectToWorld({ lat: bounds.minLat, lon: bounds.minLon }), ...LINE_EXTENT },
     { ...projectToWorld({ lat: bounds.maxLat, lon: bounds.maxLon }), ...LINE_EXTENT },
-    ...markerBoxes.map(({ coordinate: { lat, lon }, extent }) => ({
-      ...projectToWorld({ lat, lon: unwrapLongitude(lon, centerLon) }),
-      ...extent,
-    })),
+    ...markerBoxes
+      .filter(box => isNearBounds(box.coordinate, bounds))
+      .map(({ coordinate: { lat, lon }, extent }) => ({
+        ...projectToWorld({ lat, lon: unwrapLongitude(lon, centerLon) }),
+        ...extent,
+      })),
   ];
   const columns = boxes.map(({ x, left, right }) => ({ position: x, before: left, after: right }));
   const rows = boxes.map(({ y, top, bottom }) => ({ position: y, before: top, after: bottom }));
 
+  const availableHeight = size.height - padding.top - padding.bottom;
   const maxWorldSize = Math.min(
     computeMaxWorldSize(columns, size.width - padding.left - padding.right),
-    computeMaxWorldSize(rows, size.height - padding.top - padding.bottom),
+    computeMaxWorldSize(rows, availableHeight),
   );
   const zoom = Number.isFinite(maxWorldSize)
     ? clamp(Math.log2(maxWorldSize / computeWorldSize(0)), MIN_ZOOM, MAX_FIT_ZOOM)
     : SINGLE_POINT_ZOOM;
 
   const worldSize = computeWorldSize(zoom);
+  const [left, right] = computeSpan(columns, worldSize);
+  const [top, bottom] = computeSpan(rows, worldSize);
+  const visibleTop = Math.max(top, bottom - Math.max(availableHeight, MIN_CONTENT_LENGTH));
   const center = unprojectFromWorld({
-    x: (computeMidpoint(columns, worldSize) + (padding.right - padding.left) / 2) / worldSize,
-    y: (computeMidpoint(rows, worldSize) + (padding.bottom - padding.top) / 2) / worldSize,
+    x: (left + right + padding.right - padding.left) / 2 / worldSize,
+    y: (visibleTop + bottom + padding.bottom - padding.top) / 2 / worldSize,
   });
   return { center, zoom };
 }
@@ -80,8 +84,8 @@ function computeMaxWorldSize(intervals: Interval[], availableLength: number): nu
   return maxWorldSize;
 }
 
-function computeMidpoint(intervals: Interval[], worldSize: number): number {
+function computeSpan(intervals: Interval[], worldSize: number): [start: number, end: number] {
   const starts = intervals.map(({ position, before }) => position * worldSize - before);
   const ends = intervals.map(({ position, after }) => position * worldSize + after);
-  return (Math.min(...starts) + Math.max(...ends)) / 2;
+  return [Math.min(...starts), Math.max(...ends)];
 }

@@ -49,9 +49,10 @@ export const ARROW_LAYERS: MapLayer[] = [
     beforeId: 'anchor-arrows',
     layout: {
       'icon-image': 'arrow' satisfies MapImageId,
+      'icon-size': 0.8,
       'icon-rotate': ['get', 'bearingDeg'],
       'icon-rotation-alignment': 'map',
-      'icon-padding': 0,
+      'icon-padding': 2,
     },
   },
 ];

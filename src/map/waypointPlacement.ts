@@ -1,17 +1,16 @@
 import { least } from 'd3-array';
-import { unwrapLongitude } from '../geometry/distance';
-import type { Bounds, Coordinate } from '../types/geometry';
+import type { Coordinate } from '../types/geometry';
 import type { Waypoint } from '../types/route';
 import { clamp } from '../utils/math';
 import { forEachChunk } from '../utils/scheduler';
-import type { MarkerBox } from './computeFitCamera';
+import { isOverlapping, type MarkerBox, type Rectangle } from './markerBoxes';
 import { createScreenProjection, type MapPoint, type Viewport } from './mercator';
 
 /** The dimensions of WaypointMarker, in points. */
-export const PIN_WIDTH = 32;
-export const PIN_HEIGHT = 40;
+export const PIN_WIDTH = 28;
+export const PIN_HEIGHT = 35;
 export const MAX_LABEL_WIDTH = 136;
-const LABEL_HEIGHT = 24;
+const LABEL_HEIGHT = 22;
 const LABEL_PADDING = 16;
 const MEAN_CHARACTER_WIDTH = 6.8;
 
@@ -19,8 +18,6 @@ const MAX_PIN_COUNT = 40;
 /** Keeps the map and the dots readable between pins when most waypoints get none. */
 const DENSE_PIN_SPACING = 22;
 const DOT_TOUCH_RADIUS = 22;
-/** A fit includes the pins this share of its size outside it, such as the hut beside a stage's end. */
-const FIT_MARGIN_FRACTION = 0.1;
 const CHUNK_SIZE = 1_000;
 
 export interface WaypointPlacement {
@@ -32,27 +29,26 @@ interface ProjectedWaypoint extends MapPoint {
   waypoint: Waypoint;
 }
 
-interface Rectangle extends MapPoint {
-  halfWidth: number;
-  halfHeight: number;
-}
-
 /**
- * Chooses at most MAX_PIN_COUNT pins that do not overlap, and the labels that fit between them.
- * The selected waypoint comes first and always has its label.
+ * Chooses at most MAX_PIN_COUNT pins that overlap neither each other nor obstacles, and the labels
+ * that fit between them. The selected waypoint comes first and always has its label.
  */
 export async function placeWaypoints(
   waypoints: Waypoint[],
   viewport: Viewport,
   selectedWaypointId: string | null,
+  obstacles: Rectangle[] = [],
 ): Promise<WaypointPlacement[]> {
   const isSelected = ({ waypoint }: ProjectedWaypoint): boolean =>
     waypoint.id === selectedWaypointId;
-  // A short list keeps its pins outside the view too, so that they are there during a pan.
+  const hasRoom = (pin: ProjectedWaypoint): boolean =>
+    // A short list keeps its pins outside the view too, so that they are there during a pan.
+    (waypoints.length <= MAX_PIN_COUNT || isInView(pin, viewport)) &&
+    !obstacles.some(obstacle => isOverlapping(getPinRectangle(pin), obstacle));
   const candidates = await projectWaypoints(
     waypoints,
     viewport,
-    pin => waypoints.length <= MAX_PIN_COUNT || isSelected(pin) || isInView(pin, viewport),
+    pin => isSelected(pin) || hasRoom(pin),
   );
   const isDense = candidates.length > MAX_PIN_COUNT;
   // The repeated entry overlaps itself and is dropped.
@@ -61,7 +57,10 @@ export async function placeWaypoints(
     rankedCandidates,
     isDense ? getSpacedRectangle : getPinRectangle,
   );
-  const labelledPins = await selectDisjoint(pins, getLabelRectangle, pins.map(getPinRectangle));
+  const labelledPins = await selectDisjoint(pins, getLabelRectangle, [
+    ...obstacles,
+    ...pins.map(getPinRectangle),
+  ]);
   return pins.map(pin => ({
     waypoint: pin.waypoint,
     showsLabel: isSelected(pin) || labelledPins.includes(pin),
@@ -84,34 +83,16 @@ export async function findPressedWaypoint(
   return least(hits, measureOffset)?.waypoint;
 }
 
-/** Returns the labelled pins that a fit of bounds must show; none when most waypoints are dots. */
-export function listPinBoxes(waypoints: Waypoint[], bounds: Bounds): MarkerBox[] {
+/** Returns the labelled pins that a fit must show; none when most waypoints are dots. */
+export function listPinBoxes(waypoints: Waypoint[]): MarkerBox[] {
   if (waypoints.length > MAX_PIN_COUNT) {
     return [];
   }
-  return waypoints
-    .filter(waypoint => isNearBounds(waypoint, bounds))
-    .map(waypoint => {
-      const halfWidth = estimateLabelWidth(waypoint) / 2;
-      const extent = {
-        top: PIN_HEIGHT + LABEL_HEIGHT,
-        right: halfWidth,
-        bottom: 0,
-        left: halfWidth,
-      };
-      return { coordinate: waypoint, extent };
-    });
-}
-
-function isNearBounds({ lat, lon }: Coordinate, bounds: Bounds): boolean {
-  const { minLat, maxLat, minLon, maxLon } = bounds;
-  const marginDeg = FIT_MARGIN_FRACTION * Math.max(maxLat - minLat, maxLon - minLon);
-  const isNear = (value: number, min: number, max: number): boolean =>
-    value >= min - marginDeg && value <= max + marginDeg;
-  return (
-    isNear(lat, minLat, maxLat) &&
-    isNear(unwrapLongitude(lon, (minLon + maxLon) / 2), minLon, maxLon)
-  );
+  return waypoints.map(waypoint => {
+    const halfWidth = estimateLabelWidth(waypoint) / 2;
+    const extent = { top: PIN_HEIGHT + LABEL_HEIGHT, right: halfWidth, bottom: 0, left: halfWidth };
+    return { coordinate: waypoint, extent };
+  });
 }
 
 async function projectWaypoints(
@@ -159,13 +140,6 @@ function isInView({ x, y, waypoint }: ProjectedWaypoint, { width, height }: View
     y >= PIN_HEIGHT + LABEL_HEIGHT &&
     y <= height &&
     Math.abs(x - width / 2) <= (width - estimateLabelWidth(waypoint)) / 2
-  );
-}
-
-function isOverlapping(first: Rectangle, second: Rectangle): boolean {
-  return (
-    Math.abs(first.x - second.x) < first.halfWidth + second.halfWidth &&
-    Math.abs(first.y - second.y) < first.halfHeight + second.halfHeight
   );
 }
 

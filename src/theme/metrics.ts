@@ -2,8 +2,8 @@ export const RADII = { badge: 6, field: 12, button: 14, card: 16, sheet: 22, pil
 
 export const MIN_TOUCH_SIZE = 44;
 export const BUTTON_HEIGHT = 52;
-/** The part of an editor's map that its hint covers. */
-export const MAP_HINT_HEIGHT = 52;
+/** The bottom of a map that its credit, its scale bar and its fit button cover. */
+export const MAP_FOOTER_HEIGHT = 52;
 /** Sheets, forms and single-column lists are no wider than this on a tablet. */
 export const MAX_CONTENT_WIDTH = 560;
 

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useStackNavigation } from '../../navigation/screenParams';
-import { MAP_HINT_HEIGHT } from '../../theme/metrics';
 import { AppBar } from '../common/AppBar';
 import { ButtonPair } from '../common/ButtonPair';
 import { EditorLayout } from '../common/EditorLayout';
@@ -14,9 +13,6 @@ import { ProfileChart } from '../profile/ProfileChart';
 import { HandleSteppers } from './HandleSteppers';
 import { LineEditorMap, type LineEditorMapProps } from './LineEditorMap';
 import { ProfileHandles } from './ProfileHandles';
-
-/** In a shorter window the route needs the whole map. */
-const MIN_HINT_WINDOW_HEIGHT = 640;
 
 interface LineEditorProps extends Omit<LineEditorMapProps, 'insets'> {
   title: string;
@@ -47,23 +43,19 @@ export function LineEditor({
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const { detail, handles, keptRange } = mapProps;
-  const showsDragHint = useWindowDimensions().height >= MIN_HINT_WINDOW_HEIGHT;
   useAnnouncement(limitMessage);
 
   return (
     <>
       <AppBar title={title} onBack={navigation.goBack} />
       <EditorLayout
-        renderMap={insets => (
+        renderMap={(insets, hasRoomForHint) => (
           <>
-            <LineEditorMap
-              {...mapProps}
-              insets={{ ...insets, top: showsDragHint ? MAP_HINT_HEIGHT : 0 }}
-            />
+            <LineEditorMap {...mapProps} insets={insets} />
             {limitMessage ? (
               <MapHint icon="information-circle-outline" text={limitMessage} />
             ) : (
-              showsDragHint &&
+              hasRoomForHint &&
               !hasUnsavedEdit && (
                 <MapHint icon="move" text={t('editing.dragHint', { count: handles.length })} />
               )

@@ -3,20 +3,22 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADII } from '../../theme/metrics';
 import { FONTS } from '../../theme/typography';
-import { MapText } from './MapText';
+import { Text } from '../common/Text';
 
 interface MapCaptionProps {
   text: string;
   leading?: ReactNode;
 }
 
-/** Small text on a translucent background that is legible on every map style. */
+/** Small text that is legible on every map style. It keeps its size, to fit MAP_FOOTER_HEIGHT. */
 export function MapCaption({ text, leading }: MapCaptionProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.caption}>
       {leading}
-      <MapText style={styles.text}>{text}</MapText>
+      <Text variant="caption" maxFontSizeMultiplier={1} style={styles.text}>
+        {text}
+      </Text>
     </View>
   );
 }
@@ -29,7 +31,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: 6,
     borderRadius: RADII.badge,
     backgroundColor: colors.surface,
-    opacity: 0.8,
+    opacity: 0.94,
   },
   text: { flexShrink: 1, fontFamily: FONTS.regular, fontSize: 10 },
 }));

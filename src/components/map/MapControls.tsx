@@ -6,7 +6,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { LineColoring } from '../../map/LineColoring';
 import type { EdgePadding, MapCamera } from '../../map/MapViewProps';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { FLOATING_SHADOW, RADII } from '../../theme/metrics';
+import { FLOATING_SHADOW, MAP_FOOTER_HEIGHT, MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import type { RouteStats } from '../../types/route';
 import type { MapStyleId } from '../../types/settings';
 import { Icon } from '../common/Icon';
@@ -19,6 +19,7 @@ import { SlopeLegend } from './SlopeLegend';
 
 const CARD_HEIGHT = 28;
 const CARD_GAP = 4;
+const FOOTER_MARGIN = MAP_FOOTER_HEIGHT - MIN_TOUCH_SIZE;
 const SLOPE_CARD_WIDTH = 312;
 /** The height that each legend or notice takes from the top of the map. */
 export const CARD_ROW_HEIGHT = CARD_HEIGHT + CARD_GAP;
@@ -111,11 +112,11 @@ const useStyles = createThemedStyles(({ colors }) => ({
   captions: {
     position: 'absolute',
     right: 60,
-    bottom: 8,
-    left: 10,
+    bottom: FOOTER_MARGIN,
+    left: 12,
     alignItems: 'flex-start',
     gap: 3,
     pointerEvents: 'box-none',
   },
-  fitButton: { position: 'absolute', right: 12, bottom: 12 },
+  fitButton: { position: 'absolute', right: 12, bottom: FOOTER_MARGIN },
 }));

@@ -12,7 +12,7 @@ import { useIsSlow } from '../../hooks/useIsSlow';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { EdgePadding } from '../../map/MapViewProps';
 import { wrapCoordinate } from '../../map/mercator';
-import { findPressedWaypoint } from '../../map/waypointPlacement';
+import { findPressedWaypoint, listPinBoxes } from '../../map/waypointPlacement';
 import type { Bounds, Coordinate } from '../../types/geometry';
 import type { Waypoint } from '../../types/route';
 import { CARD_ROW_HEIGHT, MapControls } from './MapControls';
@@ -52,15 +52,16 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const cardCount = [legend !== 'plain', hasTileError].filter(Boolean).length;
   const cardsHeight = cardCount * CARD_ROW_HEIGHT;
   const [size, handleLayout] = useLayoutSize(useWindowDimensions());
+  const markerBoxes = [...listPinBoxes(waypoints), ...(props.overlayMarkers ?? [])];
   const { camera, targetCamera, fitRoute, handleGestureStart, handleCameraChange } = useRouteCamera(
-    { bounds: route.bounds, waypoints, focus, size, insets, cardsHeight },
+    { bounds: route.bounds, markerBoxes, focus, size, insets, cardsHeight },
   );
   const viewport = { ...camera, ...size };
   const zoomLevel = Math.floor(camera.zoom);
   const { lineSources, isBuildingLines } = useLineSources(props, zoomLevel);
   const isDrawing = useIsSlow(isBuildingLines);
   const pointSources = usePointSources(showsArrows ? path : null, waypoints, zoomLevel);
-  const markers = useRouteMarkers(props, path, waypoints, viewport);
+  const markers = useRouteMarkers(props, path, waypoints, viewport, top + cardsHeight);
 
   async function handlePress(coordinate: Coordinate): Promise<void> {
     const waypoint =

@@ -9,8 +9,9 @@ import { MIN_TOUCH_SIZE, RADII } from '../../theme/metrics';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 
+const PIN_VIEW_BOX = '0 0 32 40';
 const PIN_PATH = 'M16 38.5L6.1 25.9A14 14 0 1 1 25.9 25.9Z';
-const PIN_SCALES = { default: 1, selected: 1.2, editing: 1.45 };
+const PIN_SCALES = { default: 1, selected: 1.3, editing: 1.6 };
 
 interface WaypointMarkerProps extends AccessibilityProps {
   symbol: string | null;
@@ -42,11 +43,7 @@ export function WaypointMarker({
         </View>
       )}
       <View>
-        <Svg
-          width={PIN_WIDTH * scale}
-          height={PIN_HEIGHT * scale}
-          viewBox={`0 0 ${PIN_WIDTH} ${PIN_HEIGHT}`}
-        >
+        <Svg width={PIN_WIDTH * scale} height={PIN_HEIGHT * scale} viewBox={PIN_VIEW_BOX}>
           <Path
             d={PIN_PATH}
             fill={variant === 'default' ? MARKER_COLORS.fill : MARKER_COLORS.selectedFill}
@@ -56,7 +53,7 @@ export function WaypointMarker({
           />
         </Svg>
         <View style={[styles.head, { height: PIN_WIDTH * scale }]}>
-          <Icon name={icon} size={16 * scale} style={styles.icon} />
+          <Icon name={icon} size={15 * scale} style={styles.icon} />
         </View>
       </View>
     </View>
@@ -64,7 +61,14 @@ export function WaypointMarker({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  marker: { minWidth: MIN_TOUCH_SIZE, alignItems: 'center', paddingTop: 4, paddingHorizontal: 4 },
+  marker: {
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingTop: 4,
+    paddingHorizontal: 4,
+  },
   label: {
     maxWidth: MAX_LABEL_WIDTH,
     marginBottom: 1,

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAdapters } from '../../context/AdaptersContext';
+import { useMapFontScale } from '../../hooks/map/useMapFontScale';
 import type { MapSelectionState } from '../../hooks/route/useMapSelection';
 import type { RouteSheetState } from '../../hooks/route/useRouteSheet';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
@@ -45,6 +46,7 @@ export function OverviewMap({
   const { haptics } = useAdapters();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const fontScale = useMapFontScale();
   const [toolbarSize, handleToolbarLayout] = useLayoutSize({ width, height: 60 });
   const [chosenColoring, setChosenColoring] = useState<LineColoring>('plain');
   const [isChoosingStyle, setIsChoosingStyle] = useState(false);
@@ -80,10 +82,12 @@ export function OverviewMap({
         // The profile has its own slope legend.
         showsLegend={lineColoring !== 'slope' || !isSheetRaised}
         insets={{ top: toolbarSize.height, right: insets.right, bottom: sheet.mapInset }}
-        buildMarkers={viewport => buildWeatherMarkers(weather.forecasts, viewport)}
+        overlayMarkers={buildWeatherMarkers(weather.forecasts, fontScale)}
         cursor={mapCursor}
         focus={selection?.bounds}
-        highlightedRange={selection?.range}
+        // Greying the rest of the line would hide an overlay's colours.
+        keptRange={lineColoring === 'plain' ? selection?.range : undefined}
+        highlightedRange={lineColoring === 'plain' ? undefined : selection?.range}
         selectedWaypointId={(openWaypoint ?? selection?.waypoint)?.id}
         onFitRoute={clearSelection}
         onWaypointPress={setOpenWaypoint}

@@ -10,6 +10,7 @@ import { useRouteWeather } from '../../hooks/weather/useRouteWeather';
 import { findRouteCenter } from '../../map/findRouteCenter';
 import { useStackNavigation } from '../../navigation/screenParams';
 import { createBlankWaypoint } from '../../services/waypointEdits';
+import { MAP_FOOTER_HEIGHT } from '../../theme/metrics';
 import type { Coordinate } from '../../types/geometry';
 import type { RouteDetail, Waypoint } from '../../types/route';
 import { OverviewMap } from './OverviewMap';
@@ -30,7 +31,7 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
   const weather = useRouteWeather(detail, plan);
   const [styleId, setStyleId] = useState(useSettings().defaultMapStyle);
   const sharedProps = { detail, weather, sheet, mapSelection, mapCursor };
-  useSnackbarOffset(sheet.isMapCovered ? 0 : sheet.mapInset);
+  useSnackbarOffset(sheet.isMapCovered ? 0 : sheet.mapInset + MAP_FOOTER_HEIGHT);
 
   function openWaypointEditor(waypoint: Waypoint): void {
     navigation.navigate('WaypointEditor', { routeId: detail.route.id, styleId, waypoint });

@@ -32,6 +32,8 @@ export function RouteSheet({
   const { detail, plan, weather } = planProps;
   const { pointCount, stats, waypointCount } = detail.route;
   const isSidePanel = sheet.sidePanelWidth !== null;
+  // In the side panel the selected row itself stays in view.
+  const summarizedTarget = isSidePanel ? null : selection;
   const Container = isSidePanel ? RouteSidePanel : RouteBottomSheet;
 
   function handleSelectTarget(target: MapTarget): void {
@@ -40,9 +42,14 @@ export function RouteSheet({
   }
 
   function renderStats(showPlan: () => void): ReactElement {
-    // In the side panel the selected row itself stays in view.
-    if (selection && !isSidePanel) {
-      return <SelectionSummary target={selection} onShowList={showPlan} onClear={clearSelection} />;
+    if (summarizedTarget) {
+      return (
+        <SelectionSummary
+          target={summarizedTarget}
+          onShowList={showPlan}
+          onClear={clearSelection}
+        />
+      );
     }
     return pointCount > 0 ? (
       <StatsCard stats={stats} />
@@ -57,7 +64,10 @@ export function RouteSheet({
       renderSections={showPlan => ({
         stats: renderStats(showPlan),
         weather: weather.status !== 'off' && <WeatherStrip weather={weather} plan={plan} />,
-        planLink: <PlanLink plan={plan} hasDistance={stats.distanceM > 0} onPress={showPlan} />,
+        // Below a selection, the whole route's estimate would read as the selection's.
+        planLink: !summarizedTarget && (
+          <PlanLink plan={plan} hasDistance={stats.distanceM > 0} onPress={showPlan} />
+        ),
         profile: (
           <ElevationProfile
             detail={detail}

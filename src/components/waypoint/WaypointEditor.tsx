@@ -56,11 +56,12 @@ export function WaypointEditor({
         onBack={navigation.goBack}
       />
       <EditorLayout
-        renderMap={insets => (
+        renderMap={(insets, hasRoomForHint) => (
           <WaypointEditorMap
             detail={detail}
             styleId={styleId}
             insets={insets}
+            showsHint={hasRoomForHint}
             draft={draft}
             center={mapCenter}
             onMove={moveTo}

@@ -2,7 +2,6 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { EdgePadding } from '../../map/MapViewProps';
-import { MAP_HINT_HEIGHT } from '../../theme/metrics';
 import type { Coordinate } from '../../types/geometry';
 import type { RouteDetail, Waypoint } from '../../types/route';
 import type { MapStyleId } from '../../types/settings';
@@ -14,6 +13,7 @@ interface WaypointEditorMapProps {
   detail: RouteDetail;
   styleId: MapStyleId;
   insets: Partial<EdgePadding>;
+  showsHint: boolean;
   draft: Waypoint;
   center: Coordinate;
   onMove: (coordinate: Coordinate) => void;
@@ -23,6 +23,7 @@ export function WaypointEditorMap({
   detail,
   styleId,
   insets,
+  showsHint,
   draft,
   center,
   onMove,
@@ -38,7 +39,7 @@ export function WaypointEditorMap({
       <RouteMap
         detail={detailWithoutDraft}
         styleId={styleId}
-        insets={{ ...insets, top: MAP_HINT_HEIGHT }}
+        insets={insets}
         showsArrows={false}
         focus={{ minLat: center.lat, maxLat: center.lat, minLon: center.lon, maxLon: center.lon }}
         onPress={coordinate => (Keyboard.isVisible() ? Keyboard.dismiss() : onMove(coordinate))}
@@ -58,7 +59,7 @@ export function WaypointEditorMap({
           },
         ]}
       />
-      <MapHint icon="move" text={t('waypoint.dragHint')} />
+      {showsHint && <MapHint icon="move" text={t('waypoint.dragHint')} />}
     </>
   );
 }

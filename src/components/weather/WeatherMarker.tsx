@@ -11,7 +11,7 @@ import { WeatherReading } from './WeatherReading';
 /** Android clips a marker, and with it the shadow, to its layout bounds. */
 const MARKER_PADDING = 4;
 /** From the coordinate down to the centre of the pill. */
-const OFFSET_Y = 23;
+export const PILL_OFFSET_Y = 23;
 
 interface WeatherMarkerProps {
   location: SampleLocation;
@@ -39,7 +39,7 @@ export function WeatherMarker({ location, hour }: WeatherMarkerProps): ReactElem
 const useStyles = createThemedStyles(({ colors }) => ({
   marker: {
     padding: MARKER_PADDING,
-    paddingTop: MARKER_PADDING + 2 * OFFSET_Y,
+    paddingTop: MARKER_PADDING + 2 * PILL_OFFSET_Y,
     pointerEvents: 'none',
   },
   pill: {

@@ -1,36 +1,33 @@
-import type { MapMarker } from '../../map/MapViewProps';
-import { createScreenProjection, type MapPoint, type Viewport } from '../../map/mercator';
+import type { OverlayMarker } from '../../map/markerBoxes';
 import type { LocationForecast } from '../../planning/forecastLookup';
-import { WeatherMarker } from './WeatherMarker';
+import { PILL_OFFSET_Y, WeatherMarker } from './WeatherMarker';
 
-const MARKER_WIDTH = 58;
-const MARKER_HEIGHT = 26;
+/** At the default text size. */
+const PILL_WIDTH = 60;
+const PILL_HEIGHT = 26;
 
-/** Returns a marker for each forecast, except those that would overlap an earlier one. */
+/** Returns a marker for each location that has a forecast. */
 export function buildWeatherMarkers(
   forecasts: LocationForecast[],
-  viewport: Viewport,
-): MapMarker[] {
-  const project = createScreenProjection(viewport);
-  const centers: MapPoint[] = [];
-  const markers: MapMarker[] = [];
-  for (const [index, { location, hour }] of forecasts.entries()) {
-    const center = project(location);
-    if (hour && !centers.some(other => isOverlapping(center, other))) {
-      centers.push(center);
-      markers.push({
-        id: `weather-${index}`,
-        coordinate: location,
-        anchor: 'center',
-        view: <WeatherMarker location={location} hour={hour} />,
-      });
-    }
-  }
-  return markers;
-}
-
-function isOverlapping(first: MapPoint, second: MapPoint): boolean {
-  return (
-    Math.abs(first.x - second.x) < MARKER_WIDTH && Math.abs(first.y - second.y) < MARKER_HEIGHT
+  fontScale: number,
+): OverlayMarker[] {
+  const halfWidth = (PILL_WIDTH * fontScale) / 2;
+  const halfHeight = (PILL_HEIGHT * fontScale) / 2;
+  const extent = {
+    top: halfHeight - PILL_OFFSET_Y,
+    right: halfWidth,
+    bottom: halfHeight + PILL_OFFSET_Y,
+    left: halfWidth,
+  };
+  return forecasts.flatMap(({ location, hour }, index) =>
+    hour
+      ? {
+          id: `weather-${index}`,
+          coordinate: location,
+          anchor: 'center',
+          extent,
+          view: <WeatherMarker location={location} hour={hour} />,
+        }
+      : [],
   );
 }

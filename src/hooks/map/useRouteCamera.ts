@@ -1,18 +1,16 @@
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { computeFitCamera } from '../../map/computeFitCamera';
 import type { EdgePadding, MapCamera } from '../../map/MapViewProps';
+import type { MarkerBox } from '../../map/markerBoxes';
 import type { MapSize } from '../../map/mercator';
-import { listPinBoxes } from '../../map/waypointPlacement';
+import { MAP_FOOTER_HEIGHT } from '../../theme/metrics';
 import type { Bounds } from '../../types/geometry';
-import type { Waypoint } from '../../types/route';
 
 const FIT_MARGIN = 8;
-/** Clears the attribution and the scale bar. */
-const BOTTOM_FIT_MARGIN = 32;
 
 interface RouteCameraOptions {
   bounds: Bounds;
-  waypoints: Waypoint[];
+  markerBoxes: MarkerBox[];
   focus: Bounds | null;
   size: MapSize;
   insets: EdgePadding;
@@ -34,24 +32,14 @@ interface RouteCamera {
  * as an edit or a legend, refits only while the user has not moved the map.
  */
 export function useRouteCamera(options: RouteCameraOptions): RouteCamera {
-  const { bounds, waypoints, focus, size, insets, cardsHeight } = options;
-  const { top, right, bottom, left } = insets;
-  const padding = useMemo(
-    () => ({
-      top: top + cardsHeight + FIT_MARGIN,
-      right: right + FIT_MARGIN,
-      bottom: bottom + BOTTOM_FIT_MARGIN,
-      left: left + FIT_MARGIN,
-    }),
-    [top, right, bottom, left, cardsHeight],
-  );
-  const routeCamera = useMemo(
-    () => computeFitCamera(bounds, listPinBoxes(waypoints, bounds), size, padding),
-    [bounds, waypoints, size, padding],
-  );
-  const fittedCamera = focus
-    ? computeFitCamera(focus, listPinBoxes(waypoints, focus), size, padding)
-    : routeCamera;
+  const { bounds, markerBoxes, focus, size, insets, cardsHeight } = options;
+  const padding = {
+    top: insets.top + cardsHeight + FIT_MARGIN,
+    right: insets.right + FIT_MARGIN,
+    bottom: insets.bottom + MAP_FOOTER_HEIGHT,
+    left: insets.left + FIT_MARGIN,
+  };
+  const fittedCamera = computeFitCamera(focus ?? bounds, markerBoxes, size, padding);
 
   const [targetCamera, setTargetCamera] = useState(fittedCamera);
   const [reportedCamera, setReportedCamera] = useState<MapCamera | null>(null);
@@ -76,7 +64,7 @@ export function useRouteCamera(options: RouteCameraOptions): RouteCamera {
     targetCamera,
     fitRoute: () => {
       hasUserMovedRef.current = false;
-      setTargetCamera({ ...routeCamera });
+      setTargetCamera(computeFitCamera(bounds, markerBoxes, size, padding));
     },
     handleGestureStart: () => {
       hasUserMovedRef.current = true;

@@ -6,6 +6,7 @@ import {
   MARKER_Z_INDEXES,
 } from '../../components/map/routeMarkers';
 import type { MapMarker } from '../../map/MapViewProps';
+import { omitOverlappingBoxes, projectBox, type OverlayMarker } from '../../map/markerBoxes';
 import type { Viewport } from '../../map/mercator';
 import { placeWaypoints } from '../../map/waypointPlacement';
 import type { RoutePath } from '../../types/geometry';
@@ -16,18 +17,21 @@ import { useDraggedMarkers } from './useDraggedMarkers';
 export interface MarkerOptions {
   /** Drawn above the route's own markers. They can be draggable. */
   markers?: MapMarker[];
-  /** Returns markers that depend on the viewport. They are drawn below the route's own. */
-  buildMarkers?: (viewport: Viewport) => MapMarker[];
+  /** A fit leaves room for them, and no pin or label is placed over one. */
+  overlayMarkers?: OverlayMarker[];
   showsEndpoints?: boolean;
   selectedWaypointId?: string | null;
   onWaypointPress?: (waypoint: Waypoint) => void;
 }
 
-/** Returns every marker on the map. Each draggable one has onDrag. */
+/**
+ * Returns every marker on the map. Each draggable one has onDrag. No pin or label is placed under
+ * the controls in the top headerHeight points.
+ */
 export function useRouteMarkers(
   {
     markers = [],
-    buildMarkers,
+    overlayMarkers = [],
     showsEndpoints = true,
     selectedWaypointId = null,
     onWaypointPress,
@@ -35,10 +39,24 @@ export function useRouteMarkers(
   path: RoutePath,
   waypoints: Waypoint[],
   viewport: Viewport,
+  headerHeight: number,
 ): MapMarker[] {
+  const visibleOverlayMarkers = omitOverlappingBoxes(overlayMarkers, viewport);
+  const halfWidth = viewport.width / 2;
+  const halfHeight = headerHeight / 2;
+  const obstacles = [
+    { x: halfWidth, y: halfHeight, halfWidth, halfHeight },
+    ...visibleOverlayMarkers.map(marker => projectBox(marker, viewport)),
+  ];
   const { data: placements } = useQuery({
-    queryKey: ['waypointPlacements', getObjectId(waypoints), viewport, selectedWaypointId],
-    queryFn: () => placeWaypoints(waypoints, viewport, selectedWaypointId),
+    queryKey: [
+      'waypointPlacements',
+      getObjectId(waypoints),
+      viewport,
+      selectedWaypointId,
+      obstacles,
+    ],
+    queryFn: () => placeWaypoints(waypoints, viewport, selectedWaypointId, obstacles),
     placeholderData: keepPreviousData,
     throwOnError: true,
   });
@@ -54,5 +72,5 @@ export function useRouteMarkers(
     zIndex: MARKER_Z_INDEXES.extra + (marker.zIndex ?? 0),
   }));
 
-  return [...(buildMarkers?.(viewport) ?? []), ...routeMarkers, ...extraMarkers];
+  return [...visibleOverlayMarkers, ...routeMarkers, ...extraMarkers];
 }

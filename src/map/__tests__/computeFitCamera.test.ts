@@ -40,6 +40,31 @@ it('fits bounds across the antimeridian the short way', () => {
   expect([center.lon, zoom]).toEqual([expect.closeTo(-167.5), expect.closeTo(3)]);
 });
 
+it('includes a marker just outside the bounds, across the antimeridian', () => {
+  const bounds = { ...EQUATOR_BOUNDS, minLon: 179, maxLon: 181 };
+  const coordinate = { lat: 0, lon: -178.85 };
+
+  const camera = computeFitCamera(bounds, [{ coordinate, extent: NO_PADDING }], SIZE, NO_PADDING);
+
+  expect(createScreenProjection({ ...camera, ...SIZE })(coordinate).x).toBeCloseTo(556);
+});
+
+it('ignores a marker far outside the bounds', () => {
+  const markerBox = { coordinate: { lat: 0, lon: 90 }, extent: NO_PADDING };
+
+  expect(computeFitCamera(EQUATOR_BOUNDS, [markerBox], SIZE, NO_PADDING).zoom).toBeCloseTo(3);
+});
+
+it('keeps a marker that is taller than the view out of the bottom padding', () => {
+  const coordinate = { lat: 0, lon: 20 };
+  const extent = { top: 90, right: 0, bottom: 40, left: 0 };
+  const padding = { ...NO_PADDING, bottom: 700 };
+
+  const camera = computeFitCamera(EQUATOR_BOUNDS, [{ coordinate, extent }], SIZE, padding);
+
+  expect(createScreenProjection({ ...camera, ...SIZE })(coordinate).y).toBeCloseTo(100 - 40);
+});
+
 it('centres a single point at zoom 14', () => {
   const bounds = { minLat: 47, maxLat: 47, minLon: 11, maxLon: 11 };
 

@@ -137,8 +137,22 @@ describe('a selected climb', () => {
     await pressControl(/^2.00 km at 10.0%/);
   });
 
-  it('is highlighted on the map', async () => {
+  it('is the only coloured part of the line', async () => {
+    await waitFor(() => expect(getMapFeatures('kept-ends')).not.toEqual([]));
+  });
+
+  it('has a halo under an overlay', async () => {
+    await pressControl('Slope', 'switch');
+
     await waitFor(() => expect(getMapFeatures('highlight-ends')).not.toEqual([]));
+  });
+
+  it("hides the whole route's estimate", async () => {
+    await screen.findByRole('heading', { name: '2.00 km at 10.0%' });
+
+    await pressControl('Show all details');
+
+    expect(screen.queryByRole('button', { name: /^Plan:/ })).toBeNull();
   });
 
   it('lowers the sheet to the profile', async () => {

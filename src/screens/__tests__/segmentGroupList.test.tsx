@@ -75,7 +75,7 @@ describe('the list of stages', () => {
     await pressControl(/^Stage 2,/);
 
     await waitFor(() => {
-      const positions = getMapFeatures('highlight-ends').flatMap(line => line.geometry.coordinates);
+      const positions = getMapFeatures('kept-ends').flatMap(line => line.geometry.coordinates);
       expect(extent(positions, ([, lat]) => lat)).toEqual([
         expect.closeTo(offsetCoordinate(2000).lat, 5),
         expect.closeTo(offsetCoordinate(5000).lat, 5),
