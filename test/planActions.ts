@@ -27,7 +27,7 @@ export function toggleWeather() {
 }
 
 export function openPlan() {
-  return pressControl(/^(Plan: Estimated|Browse waypoints)/);
+  return pressControl(/^(Plan: About|Browse waypoints)/);
 }
 
 /** Picks these options in the start time sheet and saves. */

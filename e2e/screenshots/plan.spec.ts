@@ -1,5 +1,5 @@
 import { openSampleRoute, tapControl } from '../support/appActions';
-import { captureScreenshots } from '../support/captureScreenshots';
+import { captureScreenshots, doubleTextSize } from '../support/captureScreenshots';
 import { openGeneratedRoute } from '../support/mapActions';
 import { chooseStartHour, openPlan, setClockToSummerMorning } from '../support/planActions';
 import { expect, test } from '../support/test';
@@ -34,6 +34,13 @@ test('plan of a tour of several days', async ({ page }) => {
   await captureScreenshots(page, 'plan-days');
   await page.getByRole('button', { name: /^Finish, / }).scrollIntoViewIfNeeded();
   await captureScreenshots(page, 'plan-days-itinerary');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await tapControl(page, 'Sat 15:00');
+  await captureScreenshots(page, 'plan-days-start-time-small');
+  await tapControl(page, 'Close');
+  await doubleTextSize(page);
+  await page.getByRole('button', { name: /^Finish, / }).scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'plan-days-large-text');
 });
 
 test('plan without elevation', async ({ page }) => {
@@ -61,4 +68,6 @@ test('list of a route with only waypoints', async ({ page }) => {
   await page.getByRole('searchbox', { name: 'Search waypoints' }).fill('hutte 202');
   await tapControl(page, /^Hütte 202/);
   await captureScreenshots(page, 'plan-waypoint-selected');
+  await tapControl(page, 'Back to the list');
+  await captureScreenshots(page, 'plan-search-kept');
 });

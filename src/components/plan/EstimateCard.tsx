@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatter } from '../../context/SettingsContext';
 import { Card } from '../common/Card';
 import { Figure } from '../common/Figure';
+import { Notice } from '../common/Notice';
 import { Text } from '../common/Text';
 import { ArrivalWeatherNotice } from './ArrivalWeatherNotice';
 import { DaylightNotice } from './DaylightNotice';
@@ -23,44 +24,35 @@ export function EstimateCard(props: PlanProps): ReactElement {
 
   return (
     <Card>
-      {schedule ? (
-        <View style={styles.schedule}>
-          <ScheduleFigures plan={plan} schedule={schedule} firstFigure={estimate} />
-          <DaylightNotice plan={plan} schedule={schedule} />
-          <ArrivalWeatherNotice {...props} schedule={schedule} />
-        </View>
-      ) : (
-        <View style={styles.row}>
-          <Figure {...estimate} style={styles.figure} />
-          <Text variant="footnote" color="onSurfaceVariant" style={styles.prompt}>
-            {t('plan.startTime.prompt')}
+      <View style={styles.summary}>
+        <View style={styles.estimate}>
+          {schedule ? (
+            <ScheduleFigures plan={plan} schedule={schedule} firstFigure={estimate} />
+          ) : (
+            <Figure {...estimate} />
+          )}
+          <Text variant="footnote" color="onSurfaceVariant">
+            {t(detail.route.stats.hasElevation ? 'plan.movingTime' : 'plan.movingTimeOnFlat')}
           </Text>
         </View>
-      )}
-      <View style={styles.row}>
-        <Text variant="footnote" color="onSurfaceVariant" style={styles.note}>
-          {t(detail.route.stats.hasElevation ? 'plan.movingTime' : 'plan.movingTimeOnFlat')}
-        </Text>
-        <View style={styles.stepper}>
-          <SpeedStepper pace={plan.pace} />
-        </View>
+        {schedule ? (
+          <>
+            <DaylightNotice plan={plan} schedule={schedule} />
+            <ArrivalWeatherNotice {...props} schedule={schedule} />
+          </>
+        ) : (
+          <Notice icon="time-outline" text={t('plan.startTime.prompt')} />
+        )}
+      </View>
+      <View style={styles.speed}>
+        <SpeedStepper pace={plan.pace} />
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  schedule: { gap: 8, padding: 14 },
-  row: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 14,
-    paddingVertical: 12,
-  },
-  figure: { flexGrow: 1, minWidth: 120 },
-  prompt: { flexGrow: 1, flexBasis: 168 },
-  note: { flexGrow: 1, flexBasis: 120 },
-  stepper: { flexGrow: 1, minWidth: 168, maxWidth: '100%' },
+  summary: { gap: 8, padding: 14 },
+  estimate: { gap: 2 },
+  speed: { paddingHorizontal: 14, paddingVertical: 8 },
 });

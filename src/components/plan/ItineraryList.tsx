@@ -20,11 +20,18 @@ export function ItineraryList(rowProps: PlanListProps): ReactElement {
   const { detail, onSelectTarget } = rowProps;
   const { t } = useTranslation();
   const [openSheet, setOpenSheet] = useState<'list' | 'search' | null>(null);
+  const [query, setQuery] = useState('');
+  const hasQuery = query.trim() !== '';
   const itinerary = useItinerary(detail);
   const { stops = [], offRouteWaypoints = [] } = itinerary ?? {};
   const finish = stops.at(-1);
   const hasPath = detail.path.pointCount > 0;
-  const cardProps = { previewRowCount: PREVIEW_ROW_COUNT, onShowMore: () => setOpenSheet('list') };
+  const cardProps = { previewRowCount: PREVIEW_ROW_COUNT, onShowMore: handleShowMore };
+
+  function handleShowMore(): void {
+    setQuery('');
+    setOpenSheet('list');
+  }
 
   function handleSheetSelect(target: MapTarget): void {
     setOpenSheet(null);
@@ -35,7 +42,7 @@ export function ItineraryList(rowProps: PlanListProps): ReactElement {
     <Button
       variant="text"
       icon="search"
-      label={t('plan.itinerary.search')}
+      label={hasQuery ? t('plan.itinerary.repeatSearch', { query }) : t('plan.itinerary.search')}
       onPress={() => setOpenSheet('search')}
     />
   );
@@ -76,7 +83,9 @@ export function ItineraryList(rowProps: PlanListProps): ReactElement {
           <ItinerarySearch
             {...rowProps}
             itinerary={itinerary}
-            autoFocus={openSheet === 'search'}
+            query={query}
+            onQueryChange={setQuery}
+            autoFocus={openSheet === 'search' && !hasQuery}
             onSelectTarget={handleSheetSelect}
           />
         </Sheet>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useItinerarySearch } from '../../hooks/plan/useItinerarySearch';
@@ -15,17 +15,20 @@ type ListItem = string | ItineraryStop | Waypoint;
 
 interface ItinerarySearchProps extends PlanListProps {
   itinerary: Itinerary;
+  query: string;
+  onQueryChange: (query: string) => void;
   autoFocus: boolean;
 }
 
 /** The whole itinerary under a search field, for a Sheet. */
 export function ItinerarySearch({
   itinerary,
+  query,
+  onQueryChange,
   autoFocus,
   ...rowProps
 }: ItinerarySearchProps): ReactElement {
   const { t } = useTranslation();
-  const [query, setQuery] = useState('');
   const matches = useItinerarySearch(itinerary, query);
 
   function listSection(title: string, rows: ListItem[]): ListItem[] {
@@ -51,7 +54,7 @@ export function ItinerarySearch({
     <SearchableList
       searchLabel={t('plan.itinerary.search')}
       query={query}
-      onQueryChange={setQuery}
+      onQueryChange={onQueryChange}
       autoFocus={autoFocus}
       noMatchTitle={t('plan.itinerary.noMatchTitle')}
       noMatchMessage={t('plan.itinerary.noMatchMessage')}

@@ -21,7 +21,9 @@ export function PlanLink({ plan, hasDistance, onPress }: PlanLinkProps): ReactEl
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
   const estimate = plan.timeline
-    ? t('plan.estimate', { duration: formatDuration(plan.timeline.durationS) })
+    ? t(`plan.estimates.${plan.pace.activity}`, {
+        duration: formatDuration(plan.timeline.durationS),
+      })
     : t('plan.estimating');
 
   return (

@@ -7,6 +7,7 @@ import { findPathRange } from '../../geometry/findPathRange';
 import { slicePoints } from '../../geometry/points';
 import { useRouteClock } from '../../hooks/plan/useRouteClock';
 import type { TargetGeometry } from '../../hooks/route/useMapSelection';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useWeatherText } from '../../hooks/weather/useWeatherText';
 import { getRoundedGainM, type ItineraryStop } from '../../planning/buildItinerary';
 import { findNearbyForecast } from '../../planning/forecastLookup';
@@ -38,6 +39,7 @@ export function StopRow({
   const { formatDistance, formatDuration, formatElevation, units } = useFormatter();
   const { formatOtherDay, formatTime } = useRouteClock(plan);
   const { describeHour } = useWeatherText();
+  const isLargeText = useIsLargeText();
   const { schedule, timeline } = plan;
 
   const name = stop.kind === 'waypoint' ? stop.waypoint.name : t(`plan.${stop.kind}`);
@@ -60,9 +62,20 @@ export function StopRow({
       ? formatDuration(timeline ? getElapsedS(timeline, stop.distanceM) : null)
       : formatTime(arrivalMs);
 
+  const arrivalTexts = [day, time, hour && describeHour(hour)].filter(Boolean);
+  const rowProps = {
+    title: name,
+    'aria-label': [name, ...details, ...arrivalTexts].join(', '),
+    accessibilityHint: t('plan.showOnMap'),
+    onPress: () => onSelectTarget({ title: name, subtitle, ...locateStop(detail.path, stop) }),
+  };
+
+  if (isLargeText) {
+    return <ListRow {...rowProps} subtitle={`${arrivalTexts.join(' · ')}\n${subtitle}`} />;
+  }
   return (
     <ListRow
-      title={name}
+      {...rowProps}
       subtitle={subtitle}
       leading={<StopIcon icon={icon} isStart={stop.kind === 'start'} />}
       trailing={
@@ -78,11 +91,6 @@ export function StopRow({
           {hour && <WeatherReading hour={hour} variant="row" />}
         </View>
       }
-      aria-label={[name, ...details, day, time, hour && describeHour(hour)]
-        .filter(Boolean)
-        .join(', ')}
-      accessibilityHint={t('plan.showOnMap')}
-      onPress={() => onSelectTarget({ title: name, subtitle, ...locateStop(detail.path, stop) })}
     />
   );
 }

@@ -34,7 +34,7 @@ beforeEach(() => setClock('2027-06-12T05:12Z'));
 describe('the estimate', () => {
   it('shows the estimate below the statistics and leaves Duration empty', async () => {
     await renderRoute(HILL_RUN_GPX);
-    expect(await screen.findByText('Estimated 1 h 10 min')).toBeOnTheScreen();
+    expect(await screen.findByText('About 1 h 10 min running')).toBeOnTheScreen();
     await expectFigure('Duration', '—');
   });
 
@@ -236,5 +236,16 @@ describe('the itinerary', () => {
     await fillField('Search waypoints', 'hutte 437');
     await pressControl(/Hütte 437/);
     await expectCameraLongitude(offsetCoordinate(0, 43_700).lon);
+  });
+
+  it('keeps the search after a result has been shown on the map', async () => {
+    await renderPlan(manyWaypointsGpx);
+    await pressControl('Search waypoints');
+    await screen.findByRole('searchbox');
+    await fillField('Search waypoints', 'hutte 43');
+    await pressControl(/Hütte 431/);
+    await pressControl('Back to the list');
+    await pressControl('Search for “hutte 43” again');
+    expect(await screen.findByRole('button', { name: /Hütte 432/ })).toBeOnTheScreen();
   });
 });

@@ -1,6 +1,11 @@
 export const plan = {
   open: 'Plan',
-  estimate: 'Estimated {{duration}}',
+  estimates: {
+    hiking: 'About {{duration}} on foot',
+    cycling: 'About {{duration}} by bike',
+    running: 'About {{duration}} running',
+    travel: 'About {{duration}} of travel',
+  },
   estimating: 'Estimating the time…',
   browseWaypoints: 'Browse waypoints',
   showOnMap: 'Shows it on the map',
@@ -52,6 +57,7 @@ export const plan = {
     offRoute: 'Off the route',
     waypoints: 'Waypoints',
     search: 'Search waypoints',
+    repeatSearch: 'Search for “{{query}}” again',
     noMatchTitle: 'No waypoints found',
     noMatchMessage: 'Check the spelling or try a shorter name.',
     addHint: 'Or press and hold the map',

@@ -2,7 +2,12 @@ import type { Translation } from '../en';
 
 export const plan: Translation['plan'] = {
   open: 'Plan',
-  estimate: 'Aprox. {{duration}}',
+  estimates: {
+    hiking: 'Aprox. {{duration}} a pie',
+    cycling: 'Aprox. {{duration}} en bici',
+    running: 'Aprox. {{duration}} corriendo',
+    travel: 'Aprox. {{duration}} de viaje',
+  },
   estimating: 'Calculando la duración…',
   browseWaypoints: 'Ver los waypoints',
   showOnMap: 'Lo muestra en el mapa',
@@ -54,6 +59,7 @@ export const plan: Translation['plan'] = {
     offRoute: 'Fuera de la ruta',
     waypoints: 'Waypoints',
     search: 'Buscar waypoints',
+    repeatSearch: 'Volver a buscar «{{query}}»',
     noMatchTitle: 'Ningún waypoint coincide',
     noMatchMessage: 'Revisa la ortografía o prueba con un nombre más corto.',
     addHint: 'O mantén pulsado el mapa',

@@ -2,7 +2,12 @@ import type { Translation } from '../en';
 
 export const plan: Translation['plan'] = {
   open: 'Planejar',
-  estimate: 'Cerca de {{duration}}',
+  estimates: {
+    hiking: 'Cerca de {{duration}} a pé',
+    cycling: 'Cerca de {{duration}} de bike',
+    running: 'Cerca de {{duration}} correndo',
+    travel: 'Cerca de {{duration}} de viagem',
+  },
   estimating: 'Calculando o tempo…',
   browseWaypoints: 'Ver os waypoints',
   showOnMap: 'Mostra no mapa',
@@ -54,6 +59,7 @@ export const plan: Translation['plan'] = {
     offRoute: 'Fora da rota',
     waypoints: 'Waypoints',
     search: 'Buscar waypoints',
+    repeatSearch: 'Buscar “{{query}}” de novo',
     noMatchTitle: 'Nenhum waypoint encontrado',
     noMatchMessage: 'Confira a grafia ou tente um nome mais curto.',
     addHint: 'Ou toque e segure no mapa',
