@@ -1,7 +1,7 @@
 import { openSampleRoute, tapControl } from './support/appActions';
 import { openPlan, turnWeatherOn } from './support/planActions';
 import { expect, test } from './support/test';
-import { dragByTouch } from './support/touch';
+import { dragByTouch, getCenter } from './support/touch';
 
 test.beforeEach(({ page }) => openSampleRoute(page, 'Karwendel gravel round'));
 
@@ -21,6 +21,31 @@ test('Back to the list returns to the row that was tapped', async ({ page }) => 
   await tapControl(page, 'Back to the list');
   await expect(lastStop).toBeInViewport();
 });
+
+for (const { container, viewport, expectedY } of [
+  { container: 'sheet', viewport: { width: 390, height: 844 }, expectedY: 111 },
+  { container: 'side panel', viewport: { width: 844, height: 390 }, expectedY: 87 },
+]) {
+  test.describe(`in the ${container}`, () => {
+    test.use({ viewport });
+
+    test('the plan keeps its position when the weather strip appears above it', async ({
+      page,
+    }) => {
+      const getChipY = async () => (await getCenter(page.getByRole('radio', { name: 'Hiking' }))).y;
+      await openPlan(page);
+      await expect.poll(getChipY).toBeCloseTo(expectedY, -1);
+      await tapControl(page, 'Start time');
+      await tapControl(page, 'Save');
+      await expect(page.getByRole('dialog')).toBeHidden();
+
+      await tapControl(page, 'Turn on');
+      await page.getByRole('list', { name: 'Weather along the route' }).waitFor();
+
+      await expect.poll(getChipY).toBeCloseTo(expectedY, -1);
+    });
+  });
+}
 
 test('the weather strip scrolls sideways inside the sheet', async ({ page }) => {
   await turnWeatherOn(page);

@@ -54,3 +54,8 @@ div:has(+ input[role='switch']) {
 textarea {
   field-sizing: content;
 }
+
+/* A phone does not adjust a scroll offset when the content above it changes its height. */
+* {
+  overflow-anchor: none;
+}

@@ -1,6 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { computeSectionOffset, SHEET_SECTIONS } from '../../hooks/route/computeSheetLayout';
+import { usePlanAnchor } from '../../hooks/route/usePlanAnchor';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RouteSheetSection } from './RouteSheetSection';
 import type { SheetContainerProps } from './SheetContainerProps';
@@ -11,6 +12,7 @@ export function RouteSidePanel({ sheet, renderSections }: SheetContainerProps): 
   const styles = useStyles();
   const scrollView = useRef<ScrollView>(null);
   const planOffset = TOP_PADDING + computeSectionOffset('plan', sheet.sectionHeights);
+  const handleScroll = usePlanAnchor(scrollView, planOffset);
   const sections = renderSections(() => scrollView.current?.scrollTo({ y: planOffset }));
 
   return (
@@ -19,6 +21,8 @@ export function RouteSidePanel({ sheet, renderSections }: SheetContainerProps): 
         ref={scrollView}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        onScroll={handleScroll}
       >
         {SHEET_SECTIONS.map(section => (
           <RouteSheetSection key={section} sheet={sheet} section={section}>

@@ -2,6 +2,7 @@ import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useRef, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 import { computeSectionOffset, type SheetLevel } from './computeSheetLayout';
+import { usePlanAnchor } from './usePlanAnchor';
 import type { RouteSheetState } from './useRouteSheet';
 
 interface SheetScroll {
@@ -19,6 +20,7 @@ export function useSheetScroll({ level, setLevel, sectionHeights }: RouteSheetSt
   // Relative to the plan, because the sections above it change their height.
   const lastOffsetRef = useRef(0);
   const planOffset = computeSectionOffset('plan', sectionHeights);
+  const updateAnchor = usePlanAnchor(scrollViewRef, planOffset, level === 'full');
 
   function showPlan(): void {
     if (level === 'full') {
@@ -29,9 +31,10 @@ export function useSheetScroll({ level, setLevel, sectionHeights }: RouteSheetSt
     }
   }
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
+  function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
+    updateAnchor(event);
     if (level === 'full') {
-      lastOffsetRef.current = nativeEvent.contentOffset.y - planOffset;
+      lastOffsetRef.current = event.nativeEvent.contentOffset.y - planOffset;
     }
   }
 
