@@ -50,8 +50,4 @@
   dd {
     margin: 0;
   }
-
-  a {
-    color: #1d4ed8;
-  }
 }

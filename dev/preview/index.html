@@ -28,9 +28,7 @@
             <dt>Back</dt>
             <dd>Press Escape.</dd>
           </dl>
-          <p>
-            The map background and the <a href="?weather=live">real forecast</a> need the internet.
-          </p>
+          <p>The map background needs the internet.</p>
         </aside>
       </main>
     </template>

@@ -9,6 +9,8 @@ export function installFontScale(): void {
   Dimensions.addEventListener('change', ({ window }) => {
     window.fontScale = Number(document.body.style.getPropertyValue('--font-scale') || 1);
   });
+  // The property can be set before this module loads.
+  visualViewport?.dispatchEvent(new Event('resize'));
 
   const component = Text as unknown as { render: (props: TextProps, ref: unknown) => ReactNode };
   const renderText = component.render;
