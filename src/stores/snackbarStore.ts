@@ -13,12 +13,15 @@ interface SnackbarState {
   earlierModalIds: string[];
   /** The height at the bottom of the focused screen that the snackbar must not cover. */
   bottomOffset: number;
+  /** The width of the side panel that the snackbar stays inside; null without one. */
+  sidePanelWidth: number | null;
 }
 
 export const useSnackbarStore = create<SnackbarState>(() => ({
   message: null,
   earlierModalIds: [],
   bottomOffset: 0,
+  sidePanelWidth: null,
 }));
 
 /** Replaces the current message. */

@@ -21,7 +21,7 @@ const LONG_DURATION_MS = 10_000;
 export function Snackbar(): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { message, earlierModalIds, bottomOffset } = useSnackbarStore();
+  const { message, earlierModalIds, bottomOffset, sidePanelWidth } = useSnackbarStore();
   const { modalIds } = useModalStore();
   const hasLaterModal = modalIds.some(id => !earlierModalIds.includes(id));
 
@@ -42,11 +42,14 @@ export function Snackbar(): ReactElement {
 
   const position =
     modalIds.length > 0 ? { top: insets.top } : { bottom: Math.max(bottomOffset, insets.bottom) };
+  const rightEdge = sidePanelWidth
+    ? { width: sidePanelWidth - insets.left }
+    : { right: insets.right };
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.layer}>
       <View style={styles.visibleArea}>
         {message && !hasLaterModal && (
-          <FadeInView style={[styles.slot, { left: insets.left, right: insets.right }, position]}>
+          <FadeInView style={[styles.slot, { left: insets.left }, rightEdge, position]}>
             <View style={styles.bar}>
               {message.isError && <Icon name="alert-circle" size={20} color="onInverseSurface" />}
               <Text

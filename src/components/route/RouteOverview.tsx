@@ -31,7 +31,11 @@ export function RouteOverview({ detail }: RouteOverviewProps): ReactElement {
   const weather = useRouteWeather(detail, plan);
   const [styleId, setStyleId] = useState(useSettings().defaultMapStyle);
   const sharedProps = { detail, weather, sheet, mapSelection, mapCursor };
-  useSnackbarOffset(sheet.isMapCovered ? 0 : sheet.mapInset + MAP_FOOTER_HEIGHT);
+  const isSnackbarOverMap = !sheet.isMapCovered && !sheet.sidePanelWidth;
+  useSnackbarOffset(
+    isSnackbarOverMap ? sheet.mapInset + MAP_FOOTER_HEIGHT : 0,
+    sheet.sidePanelWidth,
+  );
 
   function openWaypointEditor(waypoint: Waypoint): void {
     navigation.navigate('WaypointEditor', { routeId: detail.route.id, styleId, waypoint });
