@@ -15,7 +15,6 @@ const MIN_MAP_HEIGHT = 190;
 /** On a shorter map a hint would cover the pin or the route. */
 const MIN_MAP_HEIGHT_FOR_HINT = 260;
 const HINT_HEIGHT = 52;
-const MAP_TOP_MARGIN = 4;
 
 interface EditorLayoutProps {
   /** insets are the edges of the map that a hint, the panel's corners or the system cover. */
@@ -35,7 +34,7 @@ export function EditorLayout({ renderMap, footer, children }: EditorLayoutProps)
   const [mapSize, handleMapLayout] = useLayoutSize(useWindowDimensions());
   const hasRoomForHint = mapSize.height >= MIN_MAP_HEIGHT_FOR_HINT;
   const mapInsets = {
-    top: hasRoomForHint ? HINT_HEIGHT : MAP_TOP_MARGIN,
+    top: hasRoomForHint ? HINT_HEIGHT : 0,
     right: insets.right,
     bottom: sidePanelWidth ? bottomInset : RADII.sheet,
   };

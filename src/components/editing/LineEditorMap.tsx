@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { computeDistanceM, computeHaversineM } from '../../geometry/distance';
-import { getCoordinate } from '../../geometry/points';
+import { isLoop } from '../../geometry/pathLookup';
+import { getCoordinate, getLastCoordinate } from '../../geometry/points';
 import { snapToPath, type SnapOptions } from '../../geometry/snapToPath';
 import type { LineHandle } from '../../hooks/editing/LineHandle';
 import type { LineOptions } from '../../hooks/map/useLineSources';
@@ -8,7 +9,7 @@ import type { EdgePadding, MapMarker } from '../../map/MapViewProps';
 import type { Coordinate } from '../../types/geometry';
 import type { RouteDetail } from '../../types/route';
 import { RouteMap } from '../map/RouteMap';
-import { MapHandle } from './MapHandle';
+import { MapHandle, RAISED_HANDLE_EXTENT } from './MapHandle';
 
 /** Two discs overlap on a fitted map when they are within this fraction of the route's diagonal. */
 const OVERLAP_FRACTION = 0.06;
@@ -28,6 +29,8 @@ export function LineEditorMap({ handles, ...mapProps }: LineEditorMapProps): Rea
   const [hadOverlapAtDragStart, setHadOverlapAtDragStart] = useState<boolean | null>(null);
   const hasOverlap = hadOverlapAtDragStart ?? doHandlesOverlap(detail, handles);
   const isSingleHandle = handles.length === 1;
+  // The box stays at the route's end, so that a drag does not move the camera.
+  const raisedFinishBox = { coordinate: getLastCoordinate(path), extent: RAISED_HANDLE_EXTENT };
 
   function snapHandle(
     handle: LineHandle,
@@ -59,6 +62,7 @@ export function LineEditorMap({ handles, ...mapProps }: LineEditorMapProps): Rea
       {...mapProps}
       // A later marker takes the touch, and the raised finish's stem lies behind the start.
       markers={markers.reverse()}
+      reservedBoxes={!isSingleHandle && isLoop(path) ? [raisedFinishBox] : []}
       showsEndpoints={false}
       onPress={isSingleHandle ? coordinate => snapHandle(handles[0], coordinate, 'tap') : undefined}
     />

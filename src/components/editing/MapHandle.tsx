@@ -7,6 +7,8 @@ import { MARKER_COLORS } from '../../theme/mapColors';
 import type { RoutePath } from '../../types/geometry';
 import { EndpointMarker } from '../map/EndpointMarker';
 
+export const RAISED_HANDLE_EXTENT = { top: 64, right: 18, bottom: 0, left: 18 };
+
 interface MapHandleProps {
   path: RoutePath;
   handle: LineHandle;

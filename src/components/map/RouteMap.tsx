@@ -11,6 +11,7 @@ import { useTileError } from '../../hooks/map/useTileError';
 import { useIsSlow } from '../../hooks/useIsSlow';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import type { EdgePadding } from '../../map/MapViewProps';
+import type { MarkerBox } from '../../map/markerBoxes';
 import { wrapCoordinate } from '../../map/mercator';
 import { findPressedWaypoint, listPinBoxes } from '../../map/waypointPlacement';
 import type { Bounds, Coordinate } from '../../types/geometry';
@@ -30,6 +31,8 @@ interface RouteMapProps extends LineOptions, MarkerOptions {
   cursor?: SharedValue<Coordinate | null>;
   /** The camera fits these bounds in place of the route's, whenever their values change. */
   focus?: Bounds | null;
+  /** A fit leaves room for these, besides the pins and overlayMarkers. */
+  reservedBoxes?: MarkerBox[];
   onFitRoute?: () => void;
   onPress?: (coordinate: Coordinate) => void;
   onLongPress?: (coordinate: Coordinate) => void;
@@ -52,7 +55,8 @@ export function RouteMap(props: RouteMapProps): ReactElement {
   const cardCount = [legend !== 'plain', hasTileError].filter(Boolean).length;
   const cardsHeight = cardCount * CARD_ROW_HEIGHT;
   const [size, handleLayout] = useLayoutSize(useWindowDimensions());
-  const markerBoxes = [...listPinBoxes(waypoints), ...(props.overlayMarkers ?? [])];
+  const { overlayMarkers = [], reservedBoxes = [] } = props;
+  const markerBoxes = [...listPinBoxes(waypoints), ...overlayMarkers, ...reservedBoxes];
   const { camera, targetCamera, fitRoute, handleGestureStart, handleCameraChange } = useRouteCamera(
     { bounds: route.bounds, markerBoxes, focus, size, insets, cardsHeight },
   );
