@@ -75,7 +75,7 @@ export function FormScrollView({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  viewport: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: colors.surface },
+  viewport: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: 'transparent' },
   scrolled: { borderTopColor: colors.outline },
   overflowing: { borderBottomColor: colors.outline },
 }));

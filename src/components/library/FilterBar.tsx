@@ -46,7 +46,7 @@ export function FilterBar({ filter }: FilterBarProps): ReactElement {
           showsHorizontalScrollIndicator={false}
           keyboardShouldPersistTaps="handled"
           style={isWide ? styles.column : styles.sortingViewport}
-          contentContainerStyle={styles.sorting}
+          contentContainerStyle={[styles.sorting, !isWide && styles.paddedSorting]}
         >
           <View role="radiogroup" aria-label={t('library.sortBy')} style={styles.chips}>
             {SORT_KEYS.map(key => (
@@ -81,12 +81,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   column: { flex: 1 },
   // Chips that overflow are cut off by the screen's edge, not by the bar's padding.
   sortingViewport: { marginRight: -12 },
-  sorting: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 8,
-    paddingRight: 12,
-  },
+  paddedSorting: { paddingRight: 12 },
+  sorting: { flexGrow: 1, alignItems: 'center', justifyContent: 'space-between', gap: 8 },
   chips: { flexDirection: 'row', gap: 8 },
 }));

@@ -6,7 +6,8 @@ import type { RouteStats } from '../../types/route';
 /** A flat route would otherwise stretch its noise over the full height. */
 const MIN_ELEVATION_SPAN_M = 60;
 /** d3 treats the count as a hint. With a lower one it can return a single tick. */
-const ELEVATION_TICK_COUNT = 3.2;
+const MIN_ELEVATION_TICK_COUNT = 3.2;
+const ELEVATION_LABEL_HEIGHT = 30;
 const DISTANCE_LABEL_WIDTH = 84;
 
 export interface AxisTick {
@@ -44,8 +45,9 @@ export function createPlot(
 
   const [lowM, highM] = computeElevationDomain(stats);
   const elevationScale = scaleLinear([lowM, highM], [height, 0]).clamp(true);
+  const elevationTickCount = Math.max(height / ELEVATION_LABEL_HEIGHT, MIN_ELEVATION_TICK_COUNT);
   const unitSizeM = units.elevation.size;
-  const elevationsM = ticks(lowM / unitSizeM, highM / unitSizeM, ELEVATION_TICK_COUNT).map(
+  const elevationsM = ticks(lowM / unitSizeM, highM / unitSizeM, elevationTickCount).map(
     value => value * unitSizeM,
   );
 
