@@ -1,7 +1,10 @@
+import { sum } from 'd3-array';
 import type { TaskOptions } from '../../types/task';
 import { throwIfAborted } from '../../utils/CancellationError';
-import { forEachChunk } from '../../utils/scheduler';
+import { forEachChunk, yieldIfDue } from '../../utils/scheduler';
 import { matchRun } from '../points/matchRun';
+import { parseDecimal } from '../points/parseDecimal';
+import { parseTimestamp } from '../points/parseTimestamp';
 import { PointCollector } from '../points/PointCollector';
 import type { PointRun, PointRuns, RunStart, TrackSamples } from '../points/PointRuns';
 import { ASCII_TEXT, SPACE } from '../xml/patterns';
@@ -19,17 +22,16 @@ const COORD_VALUES = /^\s*(\S+)\s+(\S+)\s*(\S*)/;
 
 /** Extracts consecutive `when`, `coord` and `angles` elements, in any order. */
 export async function extractTrackSamples(start: RunStart): Promise<PointRun | null> {
-  const whenTexts: string[] = [];
-  const coordTexts: string[] = [];
+  const samples: TrackSamples = { timesMs: [], coordValues: [] };
   const endIndex = await matchRun(start, SAMPLE, match => {
     const coordText = match[2] ?? match[3];
     if (coordText !== undefined) {
-      coordTexts.push(coordText);
+      appendCoord(samples, coordText);
     } else if (match[1] !== undefined) {
-      whenTexts.push(match[1]);
+      samples.timesMs.push(parseTimestamp(match[1]));
     }
   });
-  return endIndex === null ? null : { endIndex, samples: { whenTexts, coordTexts } };
+  return endIndex === null ? null : { endIndex, samples };
 }
 
 /** Returns the points of a Track, whose `when` and `coord` elements pair by index. */
@@ -38,38 +40,59 @@ export async function readTrack(
   runs: PointRuns,
   task: TaskOptions,
 ): Promise<PointCollector> {
-  const { whenTexts, coordTexts } = await collectSamples(track, runs);
+  const parts = await listSampleParts(track, runs);
+  const timesMs: number[] = [];
+  for (const part of parts) {
+    await appendValues(timesMs, part.timesMs);
+  }
+
   const points = new PointCollector();
-  const appendPoints = (start: number, end: number): void => {
-    throwIfAborted(task.signal);
-    for (let index = start; index < end; index++) {
-      const match = COORD_VALUES.exec(coordTexts[index]);
-      points.appendTextPoint(match?.[2], match?.[1], match?.[3], whenTexts[index]);
-    }
-  };
-  await forEachChunk(coordTexts.length, appendPoints, SAMPLES_PER_CHUNK);
+  points.reserveCapacity(sum(parts, ({ coordValues }) => coordValues.length / 3));
+  let sampleIndex = 0;
+  for (const { coordValues } of parts) {
+    const appendPoints = (start: number, end: number): void => {
+      throwIfAborted(task.signal);
+      for (let index = start; index < end; index++) {
+        const lon = coordValues[3 * index];
+        const lat = coordValues[3 * index + 1];
+        const ele = coordValues[3 * index + 2];
+        points.appendPoint(lat, lon, ele, timesMs[sampleIndex++] ?? NaN);
+      }
+    };
+    await forEachChunk(coordValues.length / 3, appendPoints, SAMPLES_PER_CHUNK);
+  }
   return points;
 }
 
-async function collectSamples(track: XmlElement, runs: PointRuns): Promise<TrackSamples> {
-  const samples: TrackSamples = { whenTexts: [], coordTexts: [] };
+/** Returns the samples of each extracted run and of each remaining element, in document order. */
+async function listSampleParts(track: XmlElement, runs: PointRuns): Promise<TrackSamples[]> {
+  const parts: TrackSamples[] = [];
   for (const element of await findElements(track.children, ['when', 'coord'])) {
-    const extractedSamples = runs.getRun(element)?.samples;
-    if (extractedSamples) {
-      await appendTexts(samples.whenTexts, extractedSamples.whenTexts);
-      await appendTexts(samples.coordTexts, extractedSamples.coordTexts);
-    } else {
-      const texts = element.name === 'when' ? samples.whenTexts : samples.coordTexts;
-      await appendTexts(texts, [getText(element)]);
-    }
+    parts.push(runs.getRun(element)?.samples ?? readSample(element));
+    await yieldIfDue();
+  }
+  return parts;
+}
+
+function readSample(element: XmlElement): TrackSamples {
+  const samples: TrackSamples = { timesMs: [], coordValues: [] };
+  if (element.name === 'when') {
+    samples.timesMs.push(parseTimestamp(getText(element)));
+  } else {
+    appendCoord(samples, getText(element));
   }
   return samples;
 }
 
-function appendTexts(target: string[], texts: string[]): Promise<void> {
+function appendCoord({ coordValues }: TrackSamples, text: string): void {
+  const match = COORD_VALUES.exec(text);
+  coordValues.push(parseDecimal(match?.[1]), parseDecimal(match?.[2]), parseDecimal(match?.[3]));
+}
+
+function appendValues(target: number[], values: number[]): Promise<void> {
   return forEachChunk(
-    texts.length,
-    (start, end) => target.push(...texts.slice(start, end)),
+    values.length,
+    (start, end) => target.push(...values.slice(start, end)),
     SAMPLES_PER_CHUNK,
   );
 }

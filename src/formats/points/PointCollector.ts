@@ -1,6 +1,7 @@
 import type { PointColumns } from '../../types/geometry';
 import type { WaypointDraft } from '../../types/route';
 import { assertWithinCapacity } from '../assertWithinCapacity';
+import { parseDecimal } from './parseDecimal';
 import { parseTimestamp } from './parseTimestamp';
 
 const INITIAL_CAPACITY = 4;
@@ -37,6 +38,12 @@ export class PointCollector {
   appendTextPoint(lat?: string, lon?: string, ele?: string, time?: string): void {
     const timeMs = time ? parseTimestamp(time) : NaN;
     this.appendPoint(parseDecimal(lat), parseDecimal(lon), parseDecimal(ele), timeMs);
+  }
+
+  /** Allocates the columns once for a known number of points. Call it before appending any. */
+  reserveCapacity(pointCount: number): void {
+    assertWithinCapacity('points', pointCount);
+    this.growColumns(Math.max(pointCount, INITIAL_CAPACITY));
   }
 
   appendAll(other: PointCollector): void {
@@ -86,14 +93,6 @@ export class PointCollector {
       this[key] = column;
     }
   }
-}
-
-/** Accepts a decimal comma, and returns NaN for blank text, which Number reads as 0. */
-function parseDecimal(text: string | undefined): number {
-  if (!text) {
-    return NaN;
-  }
-  return +text || (text.trim() === '' ? NaN : +text.replace(',', '.'));
 }
 
 /** An unknown elevation is written as ±9999, -32768, Garmin's 1e25 or a number type's limit. */

@@ -4,10 +4,11 @@ import type { PointCollector } from './PointCollector';
 
 const MAX_RUN_COUNT = 50_000;
 
-/** The text of a KML Track's `when` and `coord` elements, which pair by index. */
+/** The values of a KML Track's `when` and `coord` elements, which pair by index. */
 export interface TrackSamples {
-  whenTexts: string[];
-  coordTexts: string[];
+  timesMs: number[];
+  /** The longitude, latitude and elevation of each `coord` in turn. */
+  coordValues: number[];
 }
 
 /** The content of consecutive sibling elements that were extracted from a document. */
