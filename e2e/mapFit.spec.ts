@@ -44,7 +44,7 @@ test.describe('a route that starts in the corner of the scale bar', () => {
     const handle = getHandle(page, 'Start', 'map');
     await handle.waitFor();
     await waitForMapIdle(page);
-    expect(await measureGap(handle, getScaleBar(page))).toBeGreaterThan(0);
+    await expect.poll(() => measureGap(handle, getScaleBar(page))).toBeGreaterThan(0);
   });
 
   test('the snackbar stays above the scale bar and the map credit', async ({ page }) => {
@@ -52,9 +52,9 @@ test.describe('a route that starts in the corner of the scale bar', () => {
     await tapControl(page, 'Reverse');
 
     await page.getByRole('dialog').waitFor({ state: 'detached' });
-    expect(await measureGap(page.getByText('Route reversed'), getScaleBar(page))).toBeGreaterThan(
-      0,
-    );
+    await expect
+      .poll(() => measureGap(page.getByText('Route reversed'), getScaleBar(page)))
+      .toBeGreaterThan(0);
   });
 });
 

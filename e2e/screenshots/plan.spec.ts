@@ -28,10 +28,12 @@ test('plan of a tour of several days', async ({ page }) => {
   await openPlan(page);
   await tapControl(page, 'Start time');
   await captureScreenshots(page, 'plan-days-start-time');
-  await tapControl(page, 'Save');
-  await tapControl(page, 'Turn on');
+  await tapControl(page, 'Cancel');
   await chooseStartHour(page, '15');
+  await tapControl(page, 'Turn on');
   await captureScreenshots(page, 'plan-days');
+  await page.getByLabel(/^Distance: /).scrollIntoViewIfNeeded();
+  await captureScreenshots(page, 'plan-days-weather');
   await page.getByRole('button', { name: /^Finish, / }).scrollIntoViewIfNeeded();
   await captureScreenshots(page, 'plan-days-itinerary');
   await page.setViewportSize({ width: 320, height: 568 });

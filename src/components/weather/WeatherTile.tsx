@@ -29,12 +29,10 @@ export function WeatherTile({ location, hour, arrivalText }: WeatherTileProps): 
   const { describeLocation } = useWeatherText();
   return (
     <View accessible role="listitem" style={styles.tile}>
-      <View style={styles.line}>
-        <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.location}>
-          {describeLocation(location)}
-        </Text>
-        {arrivalText && <Text variant="captionStrong">{arrivalText}</Text>}
-      </View>
+      <Text variant="caption" color="onSurfaceVariant" numberOfLines={1} style={styles.location}>
+        {describeLocation(location)}
+      </Text>
+      {arrivalText && <Text variant="captionStrong">{arrivalText}</Text>}
       {hour ? (
         <Conditions hour={hour} headingDeg={arrivalText ? location.headingDeg : null} />
       ) : (
